@@ -1,0 +1,18 @@
+import { payGoalBonus } from './activity';
+import { toDay } from './day';
+import { createEmptyLearner, type Learner, type RuleContext, type Settings } from './learner';
+
+export const RESET_WORD = 'RESET';
+
+/** Applies `changes`. Lowering the daily goal to today's count or below meets it, so the bonus is paid. */
+export function updateSettings(learner: Learner, { now }: RuleContext, changes: Partial<Settings>): Learner {
+  return payGoalBonus({ ...learner, settings: { ...learner.settings, ...changes } }, toDay(now));
+}
+
+export function resetProgress(learner: Learner): Learner {
+  return { ...createEmptyLearner(), settings: learner.settings };
+}
+
+export function isResetWord(input: string): boolean {
+  return input.trim().toUpperCase() === RESET_WORD;
+}

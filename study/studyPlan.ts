@@ -1,0 +1,41 @@
+import { countMatches } from '../utils/collections';
+import type { Bank } from './bank';
+import { countDaysBetween, type Day, toDay } from './day';
+import type { Learner } from './learner';
+
+/** Days before the test that the plan reserves for practice exams. */
+export const EXAM_DAY_COUNT = 2;
+
+/** About an hour and a half of study. A faster pace is reported as too short a time. */
+const MAX_QUESTIONS_PER_DAY = 100;
+
+export type StudyPlan =
+  | { kind: 'noDate' }
+  | { kind: 'datePassed' }
+  | { kind: 'testDay' }
+  | { kind: 'allAnswered'; daysLeft: number }
+  | { kind: 'onPace'; daysLeft: number; questionsPerDay: number; answeredToday: number }
+  | { kind: 'tooShort'; daysLeft: number; unseenCount: number };
+
+export function getStudyPlan({ settings, attempts }: Learner, bank: Bank, today: Day): StudyPlan {
+  if (settings.testDate === null) return { kind: 'noDate' };
+  const daysLeft = countDaysBetween(today, settings.testDate);
+  if (daysLeft < 0) return { kind: 'datePassed' };
+  if (daysLeft === 0) return { kind: 'testDay' };
+
+  const firstAttempts = bank.questions
+    .filter((question) => settings.testIds.includes(question.testId))
+    .map((question) => attempts[question.id]?.[0]);
+  const unseenCount = countMatches(firstAttempts, (attempt) => attempt === undefined);
+  if (unseenCount === 0) return { kind: 'allAnswered', daysLeft };
+
+  // The pace counts from the start of today, so that the target stays fixed while the learner answers.
+  const answeredToday = countMatches(
+    firstAttempts,
+    (attempt) => attempt !== undefined && toDay(new Date(attempt.answeredAt)) === today,
+  );
+  const studyDayCount = daysLeft - EXAM_DAY_COUNT;
+  const questionsPerDay = Math.ceil((unseenCount + answeredToday) / studyDayCount);
+  if (studyDayCount < 1 || questionsPerDay > MAX_QUESTIONS_PER_DAY) return { kind: 'tooShort', daysLeft, unseenCount };
+  return { kind: 'onPace', daysLeft, questionsPerDay, answeredToday };
+}
