@@ -7,8 +7,8 @@ import { drawExamQuestions, getPassCount } from './examFormat';
 import type { ExamSession, Learner, RuleContext } from './learner';
 import { createSession, getSessionItem, keepNewestSessions, listSessionItems, sortNewestFirst } from './session';
 
-/** Keeps the collection under 1 MB, half of Android's limit for one stored value. */
-export const RETAINED_EXAM_COUNT = 600;
+/** Bounds the collection at about 650 kB, a third of Android's limit for one stored value. */
+export const RETAINED_EXAM_COUNT = 400;
 
 export function findOpenExam(learner: Learner): ExamSession | undefined {
   return Object.values(learner.examSessions).find((exam) => exam.status === 'in_progress');

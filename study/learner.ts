@@ -136,17 +136,27 @@ const settingsSchema = v.object({
   installHintDismissed: v.boolean(),
 });
 
+function isKeyedById(sessions: Record<string, QuestionSession>): boolean {
+  return Object.entries(sessions).every(([id, session]) => session.id === id);
+}
+
 /** One entry per stored collection. Each collection is a plain object, so one shallow diff serves them all. */
 export const learnerSchema = v.object({
   profile: profileSchema,
   settings: settingsSchema,
   /** By question id, in write order. */
   attempts: v.record(v.string(), v.pipe(v.array(attemptSchema), v.minLength(1))),
-  practiceSets: v.record(v.string(), practiceSetSchema),
+  practiceSets: v.pipe(
+    v.record(v.string(), practiceSetSchema),
+    v.check((sets) => isKeyedById(sets)),
+  ),
   bookmarks: v.record(v.string(), bookmarkSchema),
   /** By card id. A card without an entry is new. */
   cardStates: v.record(v.string(), cardStateSchema),
-  examSessions: v.record(v.string(), examSessionSchema),
+  examSessions: v.pipe(
+    v.record(v.string(), examSessionSchema),
+    v.check((exams) => isKeyedById(exams)),
+  ),
   dayActivity: v.record(v.string(), dayActivitySchema),
   badgeAwards: v.record(v.string(), badgeAwardSchema),
 });

@@ -1,4 +1,4 @@
-import type { TestId } from './bank';
+import type { BankContent, TestId } from './bank';
 
 export const DIAGRAM_IDS = [
   'air-system',
@@ -77,4 +77,9 @@ export type Lessons = {
   keyNumbers: KeyNumberSheet[];
   testDay: { sections: ReadingSection[] };
   drills: Drill[];
+};
+
+export type ContentLoaders = {
+  loadBankContent: () => Promise<BankContent>;
+  loadLessons: () => Promise<Lessons>;
 };

@@ -8,7 +8,7 @@ import type { Learner, PracticeSet, QuestionFilter, RuleContext, StudyNextReason
 import { createSession, keepNewestSessions } from './session';
 
 export const DEFAULT_SET_SIZE = 10;
-export const RETAINED_SET_COUNT = 10;
+const RETAINED_SET_COUNT = 10;
 
 export type SetRequest = {
   /** The candidates. The set takes the first `size` of them, after shuffling if requested. */

@@ -1,0 +1,66 @@
+import type { KeyValueStorage } from '../services/interfaces';
+import type { Learner } from '../study/learner';
+import { createJournalEntry, hasPendingChanges, recordChanges } from './journal';
+import {
+  type CollectionName,
+  encodeEnvelope,
+  getStorageKey,
+  JOURNALED_COLLECTIONS,
+  mapCollections,
+  type StoredLearner,
+} from './storageFormat';
+
+/** A longer profile value, as after a restore, is rewritten once its journal has been applied. */
+const MAX_RESTING_PROFILE_LENGTH = 64_000;
+
+export type LearnerWriter = {
+  /** Saves `learner`, or a later one passed in the meantime. Rejects when a write fails twice. */
+  saveLearner: (learner: Learner) => Promise<void>;
+};
+
+/**
+ * The profile key is written first and carries the changes to every other collection, which makes that one write
+ * the commit point. The other keys follow, and the reader replays the journal into any that lag.
+ */
+export function createLearnerWriter(storage: KeyValueStorage, stored: StoredLearner): LearnerWriter {
+  let { learner: journaledLearner, revision, journal } = stored;
+  let latestLearner = stored.learner;
+  let runningSave: Promise<void> = Promise.resolve();
+  let queuedSave: Promise<void> | undefined;
+
+  function writeWithRetry(name: CollectionName, text: string): Promise<void> {
+    const key = getStorageKey(name);
+    return storage.setItem(key, text).catch(() => storage.setItem(key, text));
+  }
+
+  async function writeCommit(learner: Learner): Promise<void> {
+    journal = mapCollections((name) => recordChanges(journal[name], journaledLearner[name], learner[name]));
+    journaledLearner = learner;
+    revision += 1;
+
+    const profileText = encodeEnvelope(revision, learner.profile, journal);
+    await writeWithRetry('profile', profileText);
+    for (const name of JOURNALED_COLLECTIONS) {
+      if (!hasPendingChanges(journal[name])) continue;
+      await writeWithRetry(name, encodeEnvelope(revision, learner[name]));
+      journal[name] = createJournalEntry(revision);
+    }
+    if (profileText.length > MAX_RESTING_PROFILE_LENGTH) {
+      await writeWithRetry('profile', encodeEnvelope(revision, learner.profile, journal));
+    }
+  }
+
+  function startQueuedSave(): Promise<void> {
+    queuedSave = undefined;
+    runningSave = writeCommit(latestLearner);
+    return runningSave;
+  }
+
+  return {
+    saveLearner(learner) {
+      latestLearner = learner;
+      queuedSave ??= runningSave.then(startQueuedSave, startQueuedSave);
+      return queuedSave;
+    },
+  };
+}
