@@ -8,6 +8,8 @@ module.exports = {
       testEnvironment: 'node',
       roots: ['<rootDir>/test/unit'],
       transform: { '\\.[jt]sx?$': ['babel-jest', { presets: ['babel-preset-expo'] }] },
+      // These two packages ship only ES modules.
+      transformIgnorePatterns: ['/node_modules/(?!(text-readability|syllable)/)'],
     },
     {
       displayName: 'native',
