@@ -36,13 +36,23 @@ export const lightPalette = {
   scrim: 'rgba(15, 23, 42, 0.55)',
   shadow: 'rgba(30, 41, 59, 0.07)',
 
-  diagramRoad: '#64748B',
-  diagramVerge: '#DCEFDD',
+  diagramRoad: '#5B6B83',
+  diagramShoulder: '#A3AFC1',
+  diagramVerge: '#E1F1E2',
+  diagramFoliage: '#5FAE7C',
   diagramMetal: '#CBD5E1',
   diagramMetalDark: '#475569',
-  diagramTrailer: '#F8FAFC',
+  diagramTire: '#1E293B',
+  diagramTrailer: '#FFFFFF',
+  diagramGlass: '#DBEAFE',
+  diagramAir: '#BFDBFE',
   diagramCargo: '#E0B27A',
+  diagramBlue: '#2F6FE4',
+  diagramRed: '#DC2F2F',
+  diagramGreen: '#16A06B',
   diagramWarning: '#F97316',
+  diagramGreenTrack: '#86EFAC',
+  diagramRedTrack: '#FFB1B1',
 };
 
 export type Palette = typeof lightPalette;
@@ -69,12 +79,22 @@ export const darkPalette: Palette = {
   shadow: 'rgba(0, 0, 0, 0.25)',
 
   diagramRoad: '#3B485E',
-  diagramVerge: '#1C3A2E',
-  diagramMetal: '#66758C',
+  diagramShoulder: '#566379',
+  diagramVerge: '#1A332B',
+  diagramFoliage: '#3C7F5C',
+  diagramMetal: '#56657D',
   diagramMetalDark: '#B6C2D4',
+  diagramTire: '#080D18',
   diagramTrailer: '#D5DDEA',
+  diagramGlass: '#DBEAFE',
+  diagramAir: '#274A87',
   diagramCargo: '#C4914F',
+  diagramBlue: '#5B93F5',
+  diagramRed: '#F26464',
+  diagramGreen: '#34C58C',
   diagramWarning: '#FB923C',
+  diagramGreenTrack: '#5BDDA6',
+  diagramRedTrack: '#FF9E9E',
 };
 
 /** A text colour that has a matching `<tone>Tint` background. */
