@@ -41,7 +41,12 @@ function wasAnswerShownRecently(learner: Learner, questionId: string, now: Date)
   );
 }
 
-export type ChosenAnswer = { question: Question; chosenIndex: number };
+export type ChosenAnswer = {
+  question: Question;
+  chosenIndex: number;
+  /** True when the learner opened a definition first, which may have stated the answer. */
+  wasAssisted?: boolean;
+};
 
 /** Appends one attempt per element of `answers`, whose questions must be distinct. */
 export function recordAttempts(
@@ -51,7 +56,7 @@ export function recordAttempts(
   answers: ChosenAnswer[],
 ): Learner {
   const attempts = { ...learner.attempts };
-  for (const { question, chosenIndex } of answers) {
+  for (const { question, chosenIndex, wasAssisted } of answers) {
     const attempt: Attempt = {
       id: random.createId(),
       questionId: question.id,
@@ -59,7 +64,7 @@ export function recordAttempts(
       correct: chosenIndex === question.correctIndex,
       ...origin,
       answeredAt: now.toISOString(),
-      isEvidence: !wasAnswerShownRecently(learner, question.id, now),
+      isEvidence: !wasAssisted && !wasAnswerShownRecently(learner, question.id, now),
     };
     attempts[question.id] = pruneAttemptHistory([...(attempts[question.id] ?? []), attempt]);
   }

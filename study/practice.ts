@@ -60,6 +60,7 @@ export function answerQuestion(
   context: RuleContext,
   questionId: string,
   chosenIndex: number,
+  wasAssisted = false,
 ): Learner {
   const set = findSetAtQuestion(learner, questionId);
   if (!set || set.answers[set.currentIndex] !== null) return learner;
@@ -68,7 +69,8 @@ export function answerQuestion(
 
   const today = toDay(context.now);
   const xp = chosenIndex === question.correctIndex ? XP_REWARDS.correctAnswer : XP_REWARDS.wrongAnswer;
-  let next = recordAttempts(learner, context, { context: 'practice', sessionId: set.id }, [{ question, chosenIndex }]);
+  const answer = { question, chosenIndex, wasAssisted };
+  let next = recordAttempts(learner, context, { context: 'practice', sessionId: set.id }, [answer]);
   next = markDayActive(next, today);
   next = addDayCounts(next, today, { questionsAnswered: 1, practiceAnswered: 1, xp });
   next = payGoalBonus(next, today);
