@@ -1,4 +1,5 @@
 import { payGoalBonus } from './activity';
+import type { TestId } from './bank';
 import { toDay } from './day';
 import { createEmptyLearner, type Learner, type RuleContext, type Settings } from './learner';
 
@@ -15,4 +16,9 @@ export function resetProgress(learner: Learner): Learner {
 
 export function isResetWord(input: string): boolean {
   return input.trim().toUpperCase() === RESET_WORD;
+}
+
+/** The test that exams and key numbers open on: the first of the learner's tests. */
+export function getDefaultTestId(settings: Settings): TestId {
+  return settings.testIds[0] ?? 'GK';
 }
