@@ -66,6 +66,13 @@ export function getSessionItem(session: QuestionSession, bank: Bank, index: numb
   };
 }
 
+/** For an open set or exam, whose questions `applyContentUpdate` keeps in the bank. */
+export function requireSessionItem(session: QuestionSession, bank: Bank, index: number): SessionItem {
+  const item = getSessionItem(session, bank, index);
+  if (!item) throw new Error(`session ${session.id} has no bank question at index ${index}`);
+  return item;
+}
+
 export function listSessionItems(session: QuestionSession, bank: Bank): SessionItem[] {
   return session.questionIds.flatMap((_, index) => getSessionItem(session, bank, index) ?? []);
 }
