@@ -43,7 +43,7 @@ export const diagramStrings = {
     pedal: 'Brake\npedal',
     protectionValve: 'Tractor protection valve',
     emergencyLine: 'Emergency\nline (red)',
-    emergencyNote: 'Fills the\ntrailer tanks',
+    emergencyNote: 'Fills the tanks,\ncontrols the\nemergency\nbrakes',
     serviceLine: 'Service\nline (blue)',
     serviceNote: 'Carries the\nbrake signal',
     gladHands: 'Glad\nhands',

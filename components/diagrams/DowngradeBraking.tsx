@@ -10,8 +10,8 @@ import { SideTruck } from './parts/sideVehicles';
 
 const strings = diagramStrings.downgradeBraking;
 
-const SLOPE_PATH = 'M-4 54L304 108.3';
-const SLOPE_ANGLE = 10;
+// The truck stands on the level part, because the shift to a low gear precedes the descent.
+const SLOPE_PATH = 'M-4 62H130Q150 62 170 67L304 101';
 const CHART_LEFT = 60;
 const SAFE_SPEED_Y = 166;
 const RELEASE_SPEED_Y = 220;
@@ -29,8 +29,8 @@ export function DowngradeBraking() {
       <Panel height={120}>
         <Shape path={`${SLOPE_PATH}V120H-4Z`} fill="diagramVerge" />
         <Shape path={SLOPE_PATH} stroke="diagramShoulder" strokeWidth={4} />
-        <SideTruck at={[150, 79]} angle={SLOPE_ANGLE} scale={0.78} />
-        <Arrow from={[168, 70]} to={[208, 77]} />
+        <SideTruck at={[132, 60]} scale={0.68} />
+        <Arrow from={[170, 54]} to={[210, 64]} />
         <Label at={[288, 22]} text={strings.lowGear} anchor="end" />
       </Panel>
 

@@ -22,7 +22,7 @@ function SideView() {
       <Arrow from={[134, 108]} to={[112, 108]} />
       <Callout at={[159, 62]} text={strings.fifthWheel} anchor="middle" from={[166, 67]} to={[172, 87]} />
       <Callout at={[12, 145]} text={strings.landingGear} from={[52, 133]} to={[36, 106]} />
-      <Callout at={[106, 145]} text={strings.kingpin} from={[112, 133]} to={[91, 101]} />
+      <Callout at={[106, 145]} text={strings.kingpin} from={[112, 133]} to={[91, 103]} />
     </>
   );
 }

@@ -12,11 +12,11 @@ const strings = diagramStrings.loadPlacement;
 
 const CRATE_SIZE = 17;
 
-type CrateStackProps = { centerX?: number; columnCount: number; rowCount: number };
+type CrateStackProps = { columnCount: number; rowCount: number };
 
 /** The stack stands on y = 0. */
-function CrateStack({ centerX = 0, columnCount, rowCount }: CrateStackProps) {
-  const left = centerX - (columnCount * CRATE_SIZE) / 2;
+function CrateStack({ columnCount, rowCount }: CrateStackProps) {
+  const left = -(columnCount * CRATE_SIZE) / 2;
   return createRange(columnCount * rowCount).map((index) => (
     <Box
       key={index}
@@ -32,8 +32,27 @@ function CrateStack({ centerX = 0, columnCount, rowCount }: CrateStackProps) {
   ));
 }
 
+function TieDown({ path }: { path: string }) {
+  return <Shape path={path} stroke="diagramBlue" strokeWidth={2} />;
+}
+
+/** A CrateStack from the side, with one tie-down over each column. */
+function SecuredCrateStack({ centerX = 0, columnCount, rowCount }: CrateStackProps & { centerX?: number }) {
+  const firstColumnX = -((columnCount - 1) * CRATE_SIZE) / 2;
+  return (
+    <Group at={[centerX, 0]}>
+      <CrateStack columnCount={columnCount} rowCount={rowCount} />
+      {createRange(columnCount).map((index) => (
+        <TieDown key={index} path={`M${firstColumnX + index * CRATE_SIZE} 3V${-rowCount * CRATE_SIZE}`} />
+      ))}
+    </Group>
+  );
+}
+
 /** A loaded deck from behind. The origin is the outer edge of the right tire, about which the truck tips. */
-function RearView({ columnCount, rowCount, ...placement }: Placement & { columnCount: number; rowCount: number }) {
+function RearView({ columnCount, rowCount, ...placement }: Placement & CrateStackProps) {
+  const halfWidth = (columnCount * CRATE_SIZE) / 2;
+  const height = rowCount * CRATE_SIZE;
   return (
     <Group {...placement}>
       <Shape path="M-50 -8H-6M-36 -8V-20M-20 -8V-20" stroke="diagramMetalDark" strokeWidth={3} />
@@ -54,7 +73,8 @@ function RearView({ columnCount, rowCount, ...placement }: Placement & { columnC
       <Shape path="M-54 -21h7M-9 -21h7" stroke="diagramRed" strokeWidth={3} />
       <Group at={[-28, -24]}>
         <CrateStack columnCount={columnCount} rowCount={rowCount} />
-        <Group at={[0, (-rowCount * CRATE_SIZE) / 2]}>
+        <TieDown path={`M-28 0L${-halfWidth} ${-height}H${halfWidth}L28 0`} />
+        <Group at={[0, -height / 2]}>
           <Disc at={[0, 0]} radius={7} fill="onFill" stroke="diagramTire" />
           <Shape path="M0 0V-7A7 7 0 0 1 7 0ZM0 0V7A7 7 0 0 1 -7 0Z" fill="diagramTire" />
         </Group>
@@ -70,7 +90,7 @@ function UnbalancedLoad({ heading, note, loadX, angle }: UnbalancedLoadProps) {
     <>
       <Verdict at={[19, 19]} tone="wrong" text={heading} />
       <SideFlatbed at={[43, 90]} angle={angle}>
-        <CrateStack centerX={loadX} columnCount={2} rowCount={2} />
+        <SecuredCrateStack centerX={loadX} columnCount={2} rowCount={2} />
       </SideFlatbed>
       <SideRoad y={90} />
       <Label at={[COLUMN_CENTER_X, 111]} text={note} anchor="middle" variant="note" />
@@ -95,7 +115,7 @@ export function LoadPlacement() {
         <Verdict at={[19, 19]} tone="right" text={strings.balanced} />
         <SideRoad y={80} />
         <SideFlatbed at={[108, 80]} scale={1.25}>
-          <CrateStack columnCount={4} rowCount={1} />
+          <SecuredCrateStack columnCount={4} rowCount={1} />
         </SideFlatbed>
         <Callout at={[12, 57]} text={strings.driveAxles} from={[48, 70]} to={[93, 73]} />
         <Callout at={[238, 57]} text={strings.steeringAxle} from={[234, 70]} to={[210, 75]} />

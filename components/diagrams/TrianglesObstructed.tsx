@@ -24,10 +24,11 @@ function CurveView() {
       <TwoWayRoad path={`M56 240V146A90 90 0 0 1 146 ${ROAD_Y}H${CANVAS_WIDTH}`} />
       <TopCar at={[70, 214]} angle={-90} />
       <Arrow from={[70, 195]} to={[70, 169]} color="onFill" />
-      <Tree at={[142, 146]} scale={1.2} />
-      <Tree at={[168, 140]} />
-      <Tree at={[138, 171]} scale={0.9} />
-      <Tree at={[160, 163]} scale={1.1} />
+      {/* The trees must intersect the line of sight from the car to the rear of the truck. */}
+      <Tree at={[136, 138]} scale={1.2} />
+      <Tree at={[161, 136]} />
+      <Tree at={[132, 163]} scale={0.9} />
+      <Tree at={[154, 158]} scale={1.1} />
 
       <ParkedTruck at={[TRUCK_REAR_X, SHOULDER_Y]} scale={TRUCK_SCALE} />
       <WarningTriangle at={[94, 204]} />
@@ -54,12 +55,13 @@ function HillView() {
       <Shape path={`${HILL_PATH}V132H0Z`} fill="diagramVerge" />
       <Shape path={HILL_PATH} stroke="diagramShoulder" strokeWidth={4} />
       <Label at={[106, 30]} text={strings.hill} anchor="middle" variant="note" />
-      <SideCar at={[4, 82]} scale={0.42} />
+      <SideCar at={[8, 82]} scale={0.3} />
       <WarningTriangle at={[46, 74]} scale={0.8} />
       <WarningTriangle at={[174, 76]} scale={0.8} />
       <WarningTriangle at={[289, 76]} scale={0.8} />
-      <SideTruck at={[248, 82]} scale={0.35} />
+      <SideTruck at={[232, 82]} scale={0.26} />
       <DimensionLine startX={46} endX={185} y={100} text={strings.obstructedRange} />
+      <DimensionLine startX={232} endX={289} y={100} text={strings.hundredFeet} />
     </>
   );
 }

@@ -5,6 +5,8 @@ import { Box, Disc, Group, Shape, type Placement } from './shapes';
 
 const WHEEL_RADIUS = 6;
 const KINGPIN_TO_BUMPER = 62;
+/** A parked trailer's floor is below the top of the fifth wheel, so that coupling lifts it. */
+const PARKED_TRAILER_DROP = 1.2;
 
 export const SIDE_TRUCK_LENGTH = 180;
 
@@ -50,10 +52,21 @@ export function SideTrailer({ isParked = false, ...placement }: Placement & { is
   return (
     <Group {...placement}>
       <Shape path={`M-27 -18V${footY}m-3.5 0h7`} stroke="diagramMetalDark" strokeWidth={2} />
-      {isParked && <Shape path="M-2 -18H2V-16H1.2V-13.5H2V-12H-2V-13.5H-1.2V-16H-2Z" fill="diagramWarning" />}
-      <Shape path="M-110 -18H-78L-82 -9H-106Z" fill="diagramMetalDark" />
-      <Box x={-118} y={-47} width={128} height={29} radius={2} fill="diagramTrailer" stroke="outline" strokeWidth={1} />
-      <Shape path="M-114 -21.5H6" stroke="diagramRed" strokeWidth={1.2} dash={[8, 8]} />
+      <Group at={[0, isParked ? PARKED_TRAILER_DROP : 0]}>
+        {isParked && <Shape path="M-2 -18H2V-16H1.2V-13.5H2V-12H-2V-13.5H-1.2V-16H-2Z" fill="diagramWarning" />}
+        <Shape path="M-110 -18H-78L-82 -9H-106Z" fill="diagramMetalDark" />
+        <Box
+          x={-118}
+          y={-47}
+          width={128}
+          height={29}
+          radius={2}
+          fill="diagramTrailer"
+          stroke="outline"
+          strokeWidth={1}
+        />
+        <Shape path="M-114 -21.5H6" stroke="diagramRed" strokeWidth={1.2} dash={[8, 8]} />
+      </Group>
       <Wheels positions={[-101, -87]} />
     </Group>
   );
