@@ -10,13 +10,18 @@ function listPassedExams(learner: Learner): ExamSession[] {
   return Object.values(learner.examSessions).filter((exam) => exam.passed);
 }
 
+function getBestGeneralKnowledgeScore(learner: Learner): number {
+  const exams = Object.values(learner.examSessions).filter((exam) => exam.testId === 'GK');
+  return Math.max(0, ...exams.map((exam) => exam.correctCount));
+}
+
 const BADGE_COUNTERS: Record<Exclude<BadgeRuleType, 'testMastered'>, (learner: Learner, bank: Bank) => number> = {
   setsCompleted: (learner) => countMatches(Object.values(learner.practiceSets), (set) => set.status === 'done'),
   questionsAnswered: (learner, bank) => countMatches(bank.questions, ({ id }) => id in learner.attempts),
   streak: (learner) => learner.profile.bestStreak,
   examsPassed: (learner) => listPassedExams(learner).length,
   testsPassed: (learner) => new Set(listPassedExams(learner).map((exam) => exam.testId)).size,
-  perfectExam: (learner) => Math.max(0, ...Object.values(learner.examSessions).map((exam) => exam.correctCount)),
+  perfectExam: getBestGeneralKnowledgeScore,
   cardsReviewed: (learner) => sumValues(Object.values(learner.dayActivity).map((day) => day.cardsReviewed)),
   cardsSeen: (learner, bank) => countMatches(bank.cards, ({ id }) => id in learner.cardStates),
   xp: (learner) => learner.profile.xpTotal,

@@ -78,9 +78,10 @@ export function goToExamQuestion(learner: Learner, _context: RuleContext, index:
   return saveExam(learner, { ...exam, currentIndex: index });
 }
 
+/** A non-finite `elapsedMs` is refused: JSON stores it as null, which fails validation on the next load. */
 export function recordExamTime(learner: Learner, _context: RuleContext, examId: string, elapsedMs: number): Learner {
   const exam = findOpenExam(learner);
-  if (exam?.id !== examId || elapsedMs <= exam.elapsedMs) return learner;
+  if (exam?.id !== examId || !Number.isFinite(elapsedMs) || elapsedMs <= exam.elapsedMs) return learner;
   return saveExam(learner, { ...exam, elapsedMs: Math.round(elapsedMs) });
 }
 
