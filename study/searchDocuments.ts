@@ -1,4 +1,4 @@
-import type { SearchDocument } from '../utils/textSearch';
+import { PASSAGE_SEPARATOR, type SearchDocument } from '../utils/textSearch';
 import { type Bank, getScopeName } from './bank';
 import type { Lessons } from './lessons';
 
@@ -10,21 +10,24 @@ export type StudyDocument = SearchDocument & { kind: SearchKind; itemId: string 
 /** A definition is the likeliest aim of a short query, so terms rank first. */
 const KIND_BOOSTS: Record<SearchKind, number> = { term: 2, primer: 1.5, question: 1, card: 1 };
 
-function createDocument(kind: SearchKind, itemId: string, title: string, bodyParts: string[]): StudyDocument {
-  return { id: `${kind}:${itemId}`, kind, itemId, title, body: bodyParts.join(' '), boost: KIND_BOOSTS[kind] };
+function createDocument(kind: SearchKind, itemId: string, title: string, body: string): StudyDocument {
+  return { id: `${kind}:${itemId}`, kind, itemId, title, aliases: [], body, boost: KIND_BOOSTS[kind] };
 }
 
 export function listSearchDocuments(bank: Bank, lessons: Lessons): StudyDocument[] {
   return [
-    ...lessons.terms.map((term) => createDocument('term', term.id, term.name, [...term.aliases, term.definition])),
+    ...lessons.terms.map(({ id, name, aliases, definition }) => ({
+      ...createDocument('term', id, name, definition),
+      aliases,
+    })),
     ...lessons.primers.map(({ topicId, sections }) => {
-      const bodyParts = sections.flatMap((section) => [section.heading, ...section.paragraphs, ...section.points]);
-      return createDocument('primer', topicId, getScopeName(bank, topicId), bodyParts);
+      const passages = sections.map(({ heading, paragraphs, points }) => [heading, ...paragraphs, ...points].join(' '));
+      return createDocument('primer', topicId, getScopeName(bank, topicId), passages.join(PASSAGE_SEPARATOR));
     }),
     // Wrong options are not indexed: they name parts that the question is not about.
     ...bank.questions.map(({ id, stem, options, correctIndex, explanation }) =>
-      createDocument('question', id, stem, [options[correctIndex] ?? '', explanation]),
+      createDocument('question', id, stem, `${options[correctIndex]} ${explanation}`),
     ),
-    ...bank.cards.map((card) => createDocument('card', card.id, card.front, [card.back])),
+    ...bank.cards.map((card) => createDocument('card', card.id, card.front, card.back)),
   ];
 }
