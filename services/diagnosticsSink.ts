@@ -26,8 +26,14 @@ async function postEvents(endpointUrl: string, events: EventQueue): Promise<void
 export function createDiagnosticsSink(storage: KeyValueStorage, endpointUrl: string | undefined): DiagnosticsSink {
   let queue: EventQueue = [];
   let storedQueueLoad: Promise<void> | undefined;
+  /**
+   * After a failed read the sink leaves storage alone. iOS drops the key that failed from its in-memory manifest, and
+   * writing the queue would save that manifest, which would turn a transient failure into a permanent loss.
+   */
+  let hasReadFailed = false;
 
   async function mergeStoredQueue(): Promise<void> {
+    if (hasReadFailed) return;
     const storedQueue = v.parse(queueSchema, JSON.parse((await storage.getItem(QUEUE_KEY)) ?? '[]'));
     queue = [...storedQueue, ...queue].slice(-MAX_QUEUE_LENGTH);
   }
@@ -37,14 +43,15 @@ export function createDiagnosticsSink(storage: KeyValueStorage, endpointUrl: str
     return storedQueueLoad;
   }
 
-  function saveQueue(): Promise<void> {
-    return storage.setItem(QUEUE_KEY, JSON.stringify(queue)).catch(ignoreError);
+  async function saveQueue(): Promise<void> {
+    if (!hasReadFailed) await storage.setItem(QUEUE_KEY, JSON.stringify(queue));
   }
 
   return {
     enqueue(event) {
+      if (event.type === 'readFailed') hasReadFailed = true;
       queue = [...queue, event].slice(-MAX_QUEUE_LENGTH);
-      void loadQueueOnce().then(saveQueue);
+      loadQueueOnce().then(saveQueue).catch(ignoreError);
     },
 
     async flush() {
@@ -52,7 +59,7 @@ export function createDiagnosticsSink(storage: KeyValueStorage, endpointUrl: str
       const events = queue;
       if (events.length === 0) return;
       queue = [];
-      await saveQueue();
+      await saveQueue().catch(ignoreError);
       if (endpointUrl) await postEvents(endpointUrl, events).catch(ignoreError);
     },
   };

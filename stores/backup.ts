@@ -3,14 +3,15 @@ import * as v from 'valibot';
 import type { PickedFile } from '../services/interfaces';
 import { type Day, daySchema } from '../study/day';
 import { type Learner, learnerSchema } from '../study/learner';
-import { FORMAT_VERSION, hasNewerVersion } from './storageFormat';
+import { FORMAT_VERSION, hasNewerVersion, MAX_VALUE_LENGTH } from './storageFormat';
 
 const APP_ID = 'gladhand';
 const APP_ID_PATTERN = new RegExp(`"app"\\s*:\\s*"${APP_ID}"`);
 const MAX_FILE_BYTES = 10_000_000;
 
-/** A restore journals the whole learner in one value, and Android cannot read back a value over about 2 MB. */
-const MAX_LEARNER_LENGTH = 1_950_000;
+/** A restore journals the whole learner in one value, together with the ids of the records that it removes. */
+const JOURNAL_OVERHEAD_LENGTH = 100_000;
+const MAX_LEARNER_LENGTH = MAX_VALUE_LENGTH - JOURNAL_OVERHEAD_LENGTH;
 
 const backupSchema = v.object({
   app: v.literal(APP_ID),
@@ -44,5 +45,5 @@ export function decodeBackup(text: string): BackupResult {
 
 export async function readBackupFile(file: PickedFile): Promise<BackupResult> {
   if (file.sizeBytes > MAX_FILE_BYTES) return { failure: 'fileTooLarge' };
-  return decodeBackup(await file.readText());
+  return file.readText().then(decodeBackup, () => ({ failure: 'unreadable' }));
 }

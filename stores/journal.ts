@@ -1,7 +1,18 @@
-import type { CollectionData, JournalEntry } from './storageFormat';
+import type { Learner } from '../study/learner';
+import { type CollectionData, type Journal, type JournalEntry, mapCollections } from './storageFormat';
 
 export function createJournalEntry(baseRevision: number | null, updates: CollectionData = {}): JournalEntry {
   return { baseRevision, updates, removals: [] };
+}
+
+/** Returns a journal that holds all of `learner`, and so supersedes whatever the other keys hold. */
+export function createSnapshotJournal(learner: Learner): Journal {
+  return mapCollections((name) => createJournalEntry(null, learner[name]));
+}
+
+/** Rules replace a record rather than mutate it, so comparing identity finds every added or changed one. */
+export function listUpdatedIds(previous: CollectionData, next: CollectionData): string[] {
+  return previous === next ? [] : Object.keys(next).filter((id) => next[id] !== previous[id]);
 }
 
 export function hasPendingChanges({ baseRevision, updates, removals }: JournalEntry): boolean {
@@ -17,7 +28,7 @@ export function recordChanges(entry: JournalEntry, previous: CollectionData, nex
   const changedIds = new Set([
     ...Object.keys(entry.updates),
     ...entry.removals,
-    ...Object.keys(next).filter((id) => next[id] !== previous[id]),
+    ...listUpdatedIds(previous, next),
     ...Object.keys(previous).filter((id) => !(id in next)),
   ]);
   const extended = createJournalEntry(entry.baseRevision);

@@ -2,7 +2,7 @@ import * as v from 'valibot';
 
 import type { KeyValueStorage } from '../services/interfaces';
 import { createEmptyLearner, type Learner, learnerSchema } from '../study/learner';
-import { createJournalEntry, replayChanges } from './journal';
+import { createJournalEntry, createSnapshotJournal, replayChanges } from './journal';
 import {
   type CollectionData,
   type CollectionName,
@@ -26,11 +26,16 @@ export type LearnerReader = {
   createReplacement: () => Promise<StoredLearner>;
 };
 
-type StoredTexts = Map<CollectionName, string | null>;
+/** Omits the keys that are absent or could not be read. */
+type StoredTexts = Map<CollectionName, string>;
 
 class NewerVersionError extends Error {}
 
-function parseEnvelope<Schema extends v.GenericSchema>(schema: Schema, text: string): v.InferOutput<Schema> {
+function parseEnvelope<Schema extends v.GenericSchema>(
+  schema: Schema,
+  text: string | undefined,
+): v.InferOutput<Schema> {
+  if (text === undefined) throw new Error('a required key is absent');
   const envelope: unknown = JSON.parse(text);
   if (hasNewerVersion(envelope)) throw new NewerVersionError('stored version exceeds FORMAT_VERSION');
   return v.parse(schema, envelope);
@@ -38,13 +43,13 @@ function parseEnvelope<Schema extends v.GenericSchema>(schema: Schema, text: str
 
 /** Returns a collection as of `commitRevision`, with the journal entry that is still pending for its key. */
 function recoverCollection(
-  text: string | null,
+  text: string | undefined,
   entry: JournalEntry,
   commitRevision: number,
 ): { data: CollectionData; entry: JournalEntry } {
   if (entry.baseRevision === null) return { data: entry.updates, entry };
 
-  const { revision, data } = text === null ? { revision: 0, data: {} } : parseEnvelope(envelopeSchema, text);
+  const { revision, data } = parseEnvelope(envelopeSchema, text);
   if (revision < entry.baseRevision || revision > commitRevision) {
     throw new Error(`revision ${revision} is outside the journal's range ${entry.baseRevision}..${commitRevision}`);
   }
@@ -53,8 +58,8 @@ function recoverCollection(
 }
 
 function decodeLearner(texts: StoredTexts): StoredLearner {
-  const { revision, data: profile, journal } = parseEnvelope(profileEnvelopeSchema, texts.get('profile') ?? '');
-  const recovered = mapCollections((name) => recoverCollection(texts.get(name) ?? null, journal[name], revision));
+  const { revision, data: profile, journal } = parseEnvelope(profileEnvelopeSchema, texts.get('profile'));
+  const recovered = mapCollections((name) => recoverCollection(texts.get(name), journal[name], revision));
   return {
     learner: v.parse(learnerSchema, { profile, ...mapCollections((name) => recovered[name].data) }),
     revision,
@@ -62,48 +67,47 @@ function decodeLearner(texts: StoredTexts): StoredLearner {
   };
 }
 
-function createUnsavedLearner(learner: Learner, baseRevision: 0 | null): StoredLearner {
-  return { learner, revision: 0, journal: mapCollections((name) => createJournalEntry(baseRevision, learner[name])) };
+function createUnsavedLearner(learner: Learner): StoredLearner {
+  return { learner, revision: 0, journal: createSnapshotJournal(learner) };
 }
 
 export function createLearnerReader(storage: KeyValueStorage): LearnerReader {
-  let hasReadFailed = false;
+  /** After a failed read, iOS reports the key as absent. Only reading a value removes its name from this set. */
+  const unreadableNames = new Set<CollectionName>();
 
   async function readTexts(): Promise<StoredTexts> {
+    const texts: StoredTexts = new Map();
+    async function readText(name: CollectionName): Promise<void> {
+      const text = await storage.getItem(getStorageKey(name));
+      if (text === null) return;
+      texts.set(name, text);
+      unreadableNames.delete(name);
+    }
     const names: CollectionName[] = ['profile', ...JOURNALED_COLLECTIONS];
-    const entries = names.map(async (name) => [name, await storage.getItem(getStorageKey(name))] as const);
-    return new Map(await Promise.all(entries));
-  }
-
-  function reportFailure(failure: ReadFailure): ReadResult {
-    hasReadFailed = true;
-    return { failure };
+    await Promise.all(names.map((name) => readText(name).catch(() => unreadableNames.add(name))));
+    return texts;
   }
 
   async function readLearner(): Promise<ReadResult> {
-    const texts = await readTexts().catch(() => null);
-    if (texts === null) return reportFailure('unreadable');
-
-    if ([...texts.values()].every((text) => text === null)) {
-      // After a failed read, iOS reports the key as absent. That is not a new learner.
-      return hasReadFailed ? reportFailure('unreadable') : { stored: createUnsavedLearner(createEmptyLearner(), 0) };
-    }
+    const texts = await readTexts();
+    if (texts.size === 0 && unreadableNames.size === 0) return { stored: createUnsavedLearner(createEmptyLearner()) };
     try {
       return { stored: decodeLearner(texts) };
     } catch (error) {
-      return reportFailure(error instanceof NewerVersionError ? 'newerVersion' : 'damaged');
+      if (error instanceof NewerVersionError) return { failure: 'newerVersion' };
+      return { failure: unreadableNames.size > 0 ? 'unreadable' : 'damaged' };
     }
   }
 
   async function readSettings(): Promise<Learner['settings']> {
     const text = await storage.getItem(getStorageKey('settings'));
-    return v.parse(learnerSchema.entries.settings, parseEnvelope(envelopeSchema, text ?? '').data);
+    return v.parse(learnerSchema.entries.settings, parseEnvelope(envelopeSchema, text ?? undefined).data);
   }
 
   async function createReplacement(): Promise<StoredLearner> {
     const emptyLearner = createEmptyLearner();
     const settings = await readSettings().catch(() => emptyLearner.settings);
-    return createUnsavedLearner({ ...emptyLearner, settings }, null);
+    return createUnsavedLearner({ ...emptyLearner, settings });
   }
 
   return { readLearner, createReplacement };

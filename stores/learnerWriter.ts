@@ -1,12 +1,13 @@
 import type { KeyValueStorage } from '../services/interfaces';
 import type { Learner } from '../study/learner';
-import { createJournalEntry, hasPendingChanges, recordChanges } from './journal';
+import { createJournalEntry, createSnapshotJournal, hasPendingChanges, recordChanges } from './journal';
 import {
   type CollectionName,
   encodeEnvelope,
   getStorageKey,
   JOURNALED_COLLECTIONS,
   mapCollections,
+  MAX_VALUE_LENGTH,
   type StoredLearner,
 } from './storageFormat';
 
@@ -16,6 +17,8 @@ const MAX_RESTING_PROFILE_LENGTH = 64_000;
 export type LearnerWriter = {
   /** Saves `learner`, or a later one passed in the meantime. Rejects when a write fails twice. */
   saveLearner: (learner: Learner) => Promise<void>;
+  /** Resolves to true when the saved learner has vanished. The next save then rewrites every key. */
+  detectDataLoss: () => Promise<boolean>;
 };
 
 /**
@@ -25,19 +28,26 @@ export type LearnerWriter = {
 export function createLearnerWriter(storage: KeyValueStorage, stored: StoredLearner): LearnerWriter {
   let { learner: journaledLearner, revision, journal } = stored;
   let latestLearner = stored.learner;
+  let isDataLost = false;
   let runningSave: Promise<void> = Promise.resolve();
   let queuedSave: Promise<void> | undefined;
 
-  function writeWithRetry(name: CollectionName, text: string): Promise<void> {
+  async function writeWithRetry(name: CollectionName, text: string): Promise<void> {
+    if (text.length > MAX_VALUE_LENGTH) throw new Error(`${name}: length ${text.length} exceeds MAX_VALUE_LENGTH`);
     const key = getStorageKey(name);
-    return storage.setItem(key, text).catch(() => storage.setItem(key, text));
+    await storage.setItem(key, text).catch(() => storage.setItem(key, text));
   }
 
   async function writeCommit(learner: Learner): Promise<void> {
-    journal = mapCollections((name) => recordChanges(journal[name], journaledLearner[name], learner[name]));
+    journal = isDataLost
+      ? createSnapshotJournal(learner)
+      : mapCollections((name) => recordChanges(journal[name], journaledLearner[name], learner[name]));
+    isDataLost = false;
     journaledLearner = learner;
     revision += 1;
 
+    // The reader cannot tell whether a snapshot has been applied, so it is removed from the profile key afterwards.
+    const hasSnapshot = JOURNALED_COLLECTIONS.some((name) => journal[name].baseRevision === null);
     const profileText = encodeEnvelope(revision, learner.profile, journal);
     await writeWithRetry('profile', profileText);
     for (const name of JOURNALED_COLLECTIONS) {
@@ -45,7 +55,7 @@ export function createLearnerWriter(storage: KeyValueStorage, stored: StoredLear
       await writeWithRetry(name, encodeEnvelope(revision, learner[name]));
       journal[name] = createJournalEntry(revision);
     }
-    if (profileText.length > MAX_RESTING_PROFILE_LENGTH) {
+    if (hasSnapshot || profileText.length > MAX_RESTING_PROFILE_LENGTH) {
       await writeWithRetry('profile', encodeEnvelope(revision, learner.profile, journal));
     }
   }
@@ -61,6 +71,13 @@ export function createLearnerWriter(storage: KeyValueStorage, stored: StoredLear
       latestLearner = learner;
       queuedSave ??= runningSave.then(startQueuedSave, startQueuedSave);
       return queuedSave;
+    },
+
+    async detectDataLoss() {
+      // Any action since the loss has recreated the profile key, but few touch the settings key.
+      if ((await storage.getItem(getStorageKey('settings')).catch(() => null)) !== null) return false;
+      isDataLost = true;
+      return true;
     },
   };
 }

@@ -15,9 +15,9 @@ export type StartupStatus =
 
 export type StartupState = {
   status: StartupStatus;
-  /** Loads and validates the content and the learner. Call it again to retry after a failure. */
+  /** Loads and validates the content and the learner. Call it again to retry; once ready, it does nothing. */
   start: () => Promise<void>;
-  /** Replaces unreadable progress with an empty learner. */
+  /** Replaces unreadable progress with an empty learner. In any other phase it does nothing. */
   startOver: () => Promise<void>;
 };
 
@@ -28,8 +28,9 @@ export function createStartupStore(
   const { storage, instanceLock, diagnostics } = services;
   const reader = createLearnerReader(storage);
   let hasLock = false;
+  let runningStartup: Promise<void> | undefined;
 
-  return createStore<StartupState>((set) => {
+  return createStore<StartupState>((set, get) => {
     async function readWithLock(readLearner: () => Promise<ReadResult>): Promise<ReadResult> {
       if (!hasLock) await instanceLock.acquire(() => set({ status: { phase: 'openElsewhere' } }));
       hasLock = true;
@@ -43,14 +44,14 @@ export function createStartupStore(
           .catch(() => null),
         readWithLock(readLearner).catch((): ReadResult => ({ failure: 'unreadable' })),
       ]);
+      // Reported even with invalid content, because this event stops the sink from writing to storage.
+      if ('failure' in result) diagnostics.enqueue({ type: 'readFailed', detail: result.failure });
       if (bank === null) {
         diagnostics.enqueue({ type: 'contentInvalid', detail: 'bank' });
         return { phase: 'contentInvalid' };
       }
-      if ('failure' in result) {
-        diagnostics.enqueue({ type: 'readFailed', detail: result.failure });
-        return { phase: 'progressUnreadable', failure: result.failure };
-      }
+      if ('failure' in result) return { phase: 'progressUnreadable', failure: result.failure };
+
       const learnerStore = createLearnerStore(services, bank, result.stored);
       learnerStore.getState().dispatch(reconcileLearner);
       return { phase: 'ready', bank, learnerStore };
@@ -62,10 +63,23 @@ export function createStartupStore(
       void diagnostics.flush();
     }
 
+    /** Overlapping calls share one run: two learner stores would overwrite each other's commits. */
+    function joinStartup(readLearner: () => Promise<ReadResult>): Promise<void> {
+      runningStartup ??= runStartup(readLearner).finally(() => {
+        runningStartup = undefined;
+      });
+      return runningStartup;
+    }
+
     return {
       status: { phase: 'loading' },
-      start: () => runStartup(reader.readLearner),
-      startOver: () => runStartup(async () => ({ stored: await reader.createReplacement() })),
+      async start() {
+        if (get().status.phase !== 'ready') await joinStartup(reader.readLearner);
+      },
+      async startOver() {
+        if (get().status.phase !== 'progressUnreadable') return;
+        await joinStartup(async () => ({ stored: await reader.createReplacement() }));
+      },
     };
   });
 }

@@ -8,6 +8,9 @@ export const FORMAT_VERSION = 1;
 /** iOS replaces a value of up to 1,024 characters non-atomically, so every value is padded past that. */
 const MIN_VALUE_LENGTH = 1025;
 
+/** Android stores a value over about 2 MB but cannot read it back. Stored text is ASCII, so length equals bytes. */
+export const MAX_VALUE_LENGTH = 2_000_000;
+
 export type CollectionName = keyof Learner;
 
 /** Every collection except the profile, whose key carries the journal. */
@@ -33,7 +36,7 @@ const collectionDataSchema = v.custom<CollectionData>(
 
 /** The changes to one collection that its own key may not hold yet. */
 const journalEntrySchema = v.object({
-  /** The last revision known to be in the key: 0 if never written, null if the stored value is to be discarded. */
+  /** The last revision known to be in the key. When null, the key is ignored and `updates` is the whole collection. */
   baseRevision: v.nullable(revisionSchema),
   updates: collectionDataSchema,
   removals: v.array(v.string()),

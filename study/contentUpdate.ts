@@ -2,10 +2,18 @@ import { mapValues, replaceItem } from '../utils/collections';
 import { shuffleItems } from '../utils/random';
 import type { Bank } from './bank';
 import { listExamPool } from './examFormat';
-import type { AttemptsByQuestion, ExamSession, Learner, PracticeSet, QuestionSession, RuleContext } from './learner';
+import type {
+  Attempt,
+  AttemptsByQuestion,
+  ExamSession,
+  Learner,
+  PracticeSet,
+  QuestionSession,
+  RuleContext,
+} from './learner';
 import { findOpenExam } from './exam';
 import { findActiveSet } from './practice';
-import { createOptionOrder } from './session';
+import { createOptionOrder, getSessionItem } from './session';
 
 function hasRemovedQuestions(session: QuestionSession, bank: Bank): boolean {
   return session.questionIds.some((id) => !bank.questionsById.has(id));
@@ -53,19 +61,33 @@ function updateActiveSet(learner: Learner, { bank }: RuleContext): Learner {
   return { ...learner, practiceSets: updated ? { ...otherSets, [set.id]: updated } : otherSets };
 }
 
-function updateOpenExam(learner: Learner, context: RuleContext): Learner {
-  const exam = findOpenExam(learner);
-  if (!exam || !hasRemovedQuestions(exam, context.bank)) return learner;
-  return { ...learner, examSessions: { ...learner.examSessions, [exam.id]: replaceRemovedQuestions(exam, context) } };
+function isChosenOptionRemoved(exam: ExamSession, bank: Bank, index: number): boolean {
+  const item = getSessionItem(exam, bank, index);
+  return item !== undefined && item.chosenIndex !== null && item.chosenIndex >= item.question.options.length;
 }
 
-/** After a corrected answer key, a learner who chose the old key finds the question under Missed. */
+/** An answer whose option was removed is cleared: it would count as answered while no option shows as chosen. */
+function updateOpenExam(learner: Learner, context: RuleContext): Learner {
+  const exam = findOpenExam(learner);
+  if (!exam) return learner;
+  const isCleared = exam.answers.map((_, index) => isChosenOptionRemoved(exam, context.bank, index));
+  if (!isCleared.includes(true) && !hasRemovedQuestions(exam, context.bank)) return learner;
+  const answers = exam.answers.map((answer, index) => (isCleared[index] ? null : answer));
+  const updated = replaceRemovedQuestions({ ...exam, answers }, context);
+  return { ...learner, examSessions: { ...learner.examSessions, [exam.id]: updated } };
+}
+
+/**
+ * After a corrected answer key, a learner who chose the old key finds the question under Missed. A wrong attempt
+ * stays wrong even if it matches the new key: that learner was then taught the old answer, and needs to see the new.
+ */
 function regradeAttempts(attempts: AttemptsByQuestion, bank: Bank): AttemptsByQuestion {
   return mapValues(attempts, (history, questionId) => {
     const question = bank.questionsById.get(questionId);
     if (!question) return history;
-    const regraded = history.map((attempt) => ({ ...attempt, correct: attempt.chosenIndex === question.correctIndex }));
-    return regraded.some((attempt, index) => attempt.correct !== history[index]?.correct) ? regraded : history;
+    const isOutdated = (attempt: Attempt) => attempt.correct && attempt.chosenIndex !== question.correctIndex;
+    if (!history.some(isOutdated)) return history;
+    return history.map((attempt) => (isOutdated(attempt) ? { ...attempt, correct: false } : attempt));
   });
 }
 

@@ -1,5 +1,6 @@
 import * as v from 'valibot';
 
+import { countMatches } from '../utils/collections';
 import type { RandomSource } from '../utils/random';
 import { type Bank, TEST_IDS } from './bank';
 import { daySchema } from './day';
@@ -12,6 +13,8 @@ const DEFAULT_DAILY_GOAL = 20;
 const countSchema = v.pipe(v.number(), v.safeInteger(), v.minValue(0));
 const timestampSchema = v.pipe(
   v.string(),
+  // Engines agree only on the ISO form, and a backup moves between them.
+  v.isoTimestamp(),
   v.check((text) => !Number.isNaN(Date.parse(text))),
 );
 const testIdSchema = v.picklist(TEST_IDS);
@@ -136,8 +139,19 @@ const settingsSchema = v.object({
   installHintDismissed: v.boolean(),
 });
 
-function isKeyedById(sessions: Record<string, QuestionSession>): boolean {
-  return Object.entries(sessions).every(([id, session]) => session.id === id);
+/** Rules look a record up by its key and save it under its `idField`, so the two must agree. */
+function createCollectionSchema<Schema extends v.GenericSchema>(
+  recordSchema: Schema,
+  idField: keyof v.InferOutput<Schema>,
+) {
+  return v.pipe(
+    v.record(v.string(), recordSchema),
+    v.check((records) => Object.entries(records).every(([id, record]) => record[idField] === id)),
+  );
+}
+
+function hasAtMostOneWithStatus(sessions: Record<string, { status: string }>, status: string): boolean {
+  return countMatches(Object.values(sessions), (session) => session.status === status) <= 1;
 }
 
 /** One entry per stored collection. Each collection is a plain object, so one shallow diff serves them all. */
@@ -147,18 +161,18 @@ export const learnerSchema = v.object({
   /** By question id, in write order. */
   attempts: v.record(v.string(), v.pipe(v.array(attemptSchema), v.minLength(1))),
   practiceSets: v.pipe(
-    v.record(v.string(), practiceSetSchema),
-    v.check((sets) => isKeyedById(sets)),
+    createCollectionSchema(practiceSetSchema, 'id'),
+    v.check((sets) => hasAtMostOneWithStatus(sets, 'active')),
   ),
-  bookmarks: v.record(v.string(), bookmarkSchema),
-  /** By card id. A card without an entry is new. */
-  cardStates: v.record(v.string(), cardStateSchema),
+  bookmarks: createCollectionSchema(bookmarkSchema, 'questionId'),
+  /** A card without an entry is new. */
+  cardStates: createCollectionSchema(cardStateSchema, 'cardId'),
   examSessions: v.pipe(
-    v.record(v.string(), examSessionSchema),
-    v.check((exams) => isKeyedById(exams)),
+    createCollectionSchema(examSessionSchema, 'id'),
+    v.check((exams) => hasAtMostOneWithStatus(exams, 'in_progress')),
   ),
-  dayActivity: v.record(v.string(), dayActivitySchema),
-  badgeAwards: v.record(v.string(), badgeAwardSchema),
+  dayActivity: createCollectionSchema(dayActivitySchema, 'date'),
+  badgeAwards: createCollectionSchema(badgeAwardSchema, 'badgeId'),
 });
 
 export type Learner = v.InferOutput<typeof learnerSchema>;

@@ -7,7 +7,8 @@ export function reconcileLearner(learner: Learner, context: RuleContext): Learne
   return repairDueDates(applyContentUpdate(learner, context), context);
 }
 
-/** Replaces all progress and settings with `backup`. */
-export function restoreLearner(_current: Learner, context: RuleContext, backup: Learner): Learner {
-  return reconcileLearner(backup, context);
+/** Replaces all progress and settings with `backup`, except the install hint, which is about this device's storage. */
+export function restoreLearner(current: Learner, context: RuleContext, backup: Learner): Learner {
+  const settings = { ...backup.settings, installHintDismissed: current.settings.installHintDismissed };
+  return reconcileLearner({ ...backup, settings }, context);
 }
