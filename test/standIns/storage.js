@@ -148,6 +148,9 @@ export function createStorageStandIn({ platform = 'web', entries = {} } = {}) {
       faults = {};
     },
 
+    /** Empties the disk under the running process, as clearing a browser's site data does. */
+    clearEntries: () => disk.clear(),
+
     /** Returns what is on the disk, by key. */
     getEntries: () => Object.fromEntries(disk),
 
