@@ -23,7 +23,7 @@ const ALLOWED_IMPORTS = {
 const importZones = Object.entries(ALLOWED_IMPORTS).map(([layer, allowedPaths]) => ({
   target: `./${layer}`,
   from: '.',
-  except: [layer, 'node_modules', ...SHARED_DIRECTORIES, ...allowedPaths].map((path) => `./${path}`),
+  except: [...new Set([layer, 'node_modules', ...SHARED_DIRECTORIES, ...allowedPaths])].map((path) => `./${path}`),
 }));
 
 const HERMES_MESSAGE = 'Hermes does not implement this API.';

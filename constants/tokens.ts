@@ -20,6 +20,7 @@ export const TEXT_VARIANTS = {
   body: { fontFamily: FONT_FAMILY.medium, fontSize: 15, lineHeight: 22 },
   reading: { fontFamily: FONT_FAMILY.medium, fontSize: 16, lineHeight: 26 },
   caption: { fontFamily: FONT_FAMILY.medium, fontSize: 13, lineHeight: 18 },
+  chip: { fontFamily: FONT_FAMILY.bold, fontSize: 13, lineHeight: 18 },
   tag: { fontFamily: FONT_FAMILY.bold, fontSize: 12, lineHeight: 16 },
 } as const;
 

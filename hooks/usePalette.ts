@@ -2,6 +2,7 @@ import { createContext, useContext } from 'react';
 import { StyleSheet } from 'react-native';
 
 import { lightPalette, type Palette } from '../constants/palette';
+import { memoizeByObject } from '../utils/memoizeByObject';
 
 export const PaletteContext = createContext(lightPalette);
 
@@ -13,14 +14,7 @@ export function usePalette(): Palette {
 export function createStyleHook<Styles extends StyleSheet.NamedStyles<Styles>>(
   defineStyles: (palette: Palette) => Styles,
 ): () => Styles {
-  const stylesByPalette = new Map<Palette, Styles>();
-
-  function getStyles(palette: Palette): Styles {
-    const styles = stylesByPalette.get(palette) ?? StyleSheet.create(defineStyles(palette));
-    stylesByPalette.set(palette, styles);
-    return styles;
-  }
-
+  const getStyles = memoizeByObject((palette: Palette) => StyleSheet.create(defineStyles(palette)));
   return function useStyles() {
     return getStyles(usePalette());
   };

@@ -1,0 +1,73 @@
+import type { ReactNode } from 'react';
+import { KeyboardAvoidingView, Modal, ScrollView, StyleSheet, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+
+import { RADIUS, SIZE, SPACE } from '../constants/tokens';
+import { createStyleHook } from '../hooks/usePalette';
+import { commonStrings } from '../i18n/common';
+import { IconButton } from './IconButton';
+import { Typography } from './Typography';
+
+type DialogProps = { title: string; message?: string; onClose: () => void; children?: ReactNode };
+
+/** Open while mounted. The close button, the scrim, Escape and Android's Back all call `onClose`. */
+export function Dialog({ title, message, onClose, children }: DialogProps) {
+  const styles = useStyles();
+  const insets = useSafeAreaInsets();
+  return (
+    <Modal
+      transparent
+      statusBarTranslucent
+      navigationBarTranslucent
+      supportedOrientations={['portrait', 'landscape']}
+      aria-label={title}
+      onRequestClose={onClose}
+    >
+      <View style={styles.scrim} onStartShouldSetResponder={() => true} onResponderRelease={onClose} />
+      <KeyboardAvoidingView behavior="padding" style={styles.centered}>
+        <View
+          onAccessibilityEscape={onClose}
+          style={[styles.dialog, { marginTop: insets.top + SPACE.md, marginBottom: insets.bottom + SPACE.md }]}
+        >
+          <View style={styles.header}>
+            <Typography variant="section" headingLevel={2}>
+              {title}
+            </Typography>
+            <IconButton icon="close" label={commonStrings.close} tone="secondary" onPress={onClose} />
+          </View>
+          <ScrollView tabIndex={0} keyboardShouldPersistTaps="handled" contentContainerStyle={styles.content}>
+            {message !== undefined && <Typography>{message}</Typography>}
+            {children}
+          </ScrollView>
+        </View>
+      </KeyboardAvoidingView>
+    </Modal>
+  );
+}
+
+const useStyles = createStyleHook((palette) => ({
+  scrim: { ...StyleSheet.absoluteFill, backgroundColor: palette.scrim },
+  centered: {
+    flex: 1,
+    alignItems: 'center',
+    justifyContent: 'center',
+    paddingHorizontal: SPACE.md,
+    pointerEvents: 'box-none',
+  },
+  dialog: {
+    width: '100%',
+    maxWidth: SIZE.dialog,
+    flexShrink: 1,
+    borderRadius: RADIUS.card,
+    backgroundColor: palette.surface,
+  },
+  header: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    justifyContent: 'space-between',
+    paddingLeft: SPACE.gutter,
+    paddingRight: SPACE.sm,
+    paddingTop: SPACE.sm,
+  },
+  content: { padding: SPACE.gutter, paddingTop: SPACE.xs, gap: SPACE.md },
+}));

@@ -1,0 +1,6 @@
+import { Image } from 'react-native';
+
+/** The white mark, for the blue band. */
+export function Logo({ size }: { size: number }) {
+  return <Image source={require('../assets/logo.png')} aria-hidden style={{ width: size, height: size }} />;
+}

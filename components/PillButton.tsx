@@ -1,0 +1,68 @@
+import type { GlyphName } from '../constants/iconNames';
+import { RADIUS, SIZE, SPACE } from '../constants/tokens';
+import { createStyleHook } from '../hooks/usePalette';
+import { Glyph } from './Glyph';
+import { Touchable } from './Touchable';
+import { Typography } from './Typography';
+
+const LABEL_TONES = { filled: 'onFill', outlined: 'accent', destructive: 'onFill', disabled: 'secondary' } as const;
+
+type PillButtonProps = {
+  label: string;
+  onPress: () => void;
+  variant?: 'filled' | 'outlined' | 'destructive';
+  leadingIcon?: GlyphName;
+  trailingIcon?: GlyphName;
+  isDisabled?: boolean;
+  /** Shares a wrapping row with other buttons. */
+  isFlexible?: boolean;
+  testID?: string;
+};
+
+export function PillButton({
+  label,
+  onPress,
+  variant = 'filled',
+  leadingIcon,
+  trailingIcon,
+  isDisabled,
+  isFlexible,
+  testID,
+}: PillButtonProps) {
+  const styles = useStyles();
+  const appearance = isDisabled ? 'disabled' : variant;
+  const tone = LABEL_TONES[appearance];
+  return (
+    <Touchable
+      onPress={onPress}
+      disabled={isDisabled}
+      aria-label={label}
+      testID={testID}
+      style={[styles.pill, styles[appearance], isFlexible && styles.flexible]}
+    >
+      {leadingIcon && <Glyph name={leadingIcon} tone={tone} size={18} />}
+      <Typography variant="stem" tone={tone} isCentered>
+        {label}
+      </Typography>
+      {trailingIcon && <Glyph name={trailingIcon} tone={tone} size={18} />}
+    </Touchable>
+  );
+}
+
+const useStyles = createStyleHook((palette) => ({
+  pill: {
+    minHeight: SIZE.button,
+    borderRadius: RADIUS.sheet,
+    paddingHorizontal: SPACE.lg,
+    paddingVertical: SPACE.xs,
+    flexDirection: 'row',
+    alignItems: 'center',
+    justifyContent: 'center',
+    gap: SPACE.sm,
+  },
+  flexible: { flexGrow: 1, minWidth: '42%', maxWidth: '100%' },
+  filled: { backgroundColor: palette.accentFill },
+  outlined: { backgroundColor: palette.surface, borderWidth: 1, borderColor: palette.hairline },
+  destructive: { backgroundColor: palette.wrongFill },
+  disabled: { backgroundColor: palette.hairline },
+}));

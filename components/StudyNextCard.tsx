@@ -1,0 +1,39 @@
+import { View } from 'react-native';
+
+import { RADIUS, SPACE } from '../constants/tokens';
+import { createStyleHook } from '../hooks/usePalette';
+import { homeStrings } from '../i18n/home';
+import { TouchableCard } from './Card';
+import { Glyph } from './Glyph';
+import { Typography } from './Typography';
+
+type StudyNextCardProps = { title: string; reason: string; onPress: () => void };
+
+export function StudyNextCard({ title, reason, onPress }: StudyNextCardProps) {
+  const styles = useStyles();
+  return (
+    <TouchableCard onPress={onPress} testID="study-next" style={styles.card}>
+      <View style={styles.text}>
+        <Typography variant="tag" tone="onFill" style={styles.overline}>
+          {homeStrings.studyNext}
+        </Typography>
+        <Typography variant="stem" tone="onFill">
+          {title}
+        </Typography>
+        <Typography variant="caption" tone="onFill">
+          {reason}
+        </Typography>
+      </View>
+      <View style={styles.arrow}>
+        <Glyph name="arrow-forward" tone="onFill" size={22} />
+      </View>
+    </TouchableCard>
+  );
+}
+
+const useStyles = createStyleHook((palette) => ({
+  card: { flexDirection: 'row', alignItems: 'center', backgroundColor: palette.accentFill },
+  text: { flex: 1, gap: 2 },
+  overline: { textTransform: 'uppercase', letterSpacing: 0.8 },
+  arrow: { padding: SPACE.sm + 2, borderRadius: RADIUS.pill, backgroundColor: palette.onFillOverlay },
+}));

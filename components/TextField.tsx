@@ -1,0 +1,57 @@
+import { type ReactNode, useState } from 'react';
+import { TextInput, type TextInputProps, View } from 'react-native';
+
+import { FONT_FAMILY, RADIUS, SPACE } from '../constants/tokens';
+import { createStyleHook, usePalette } from '../hooks/usePalette';
+
+type TextFieldProps = Omit<TextInputProps, 'style' | 'onFocus' | 'onBlur'> & {
+  label: string;
+  leading?: ReactNode;
+  trailing?: ReactNode;
+};
+
+export function TextField({ label, leading, trailing, ...inputProps }: TextFieldProps) {
+  const styles = useStyles();
+  const [isFocused, setIsFocused] = useState(false);
+  return (
+    <View style={[styles.field, isFocused && styles.focused]}>
+      {leading}
+      <TextInput
+        aria-label={label}
+        autoCorrect={false}
+        autoComplete="off"
+        placeholderTextColor={usePalette().secondary}
+        onFocus={() => setIsFocused(true)}
+        onBlur={() => setIsFocused(false)}
+        style={styles.input}
+        {...inputProps}
+      />
+      {trailing}
+    </View>
+  );
+}
+
+const useStyles = createStyleHook((palette) => ({
+  field: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: SPACE.sm,
+    paddingLeft: SPACE.md,
+    borderRadius: RADIUS.md,
+    borderWidth: 1,
+    borderColor: palette.outline,
+    backgroundColor: palette.surface,
+  },
+  focused: { borderColor: palette.accent, boxShadow: `0 0 0 1px ${palette.accent}` },
+  // iOS Safari zooms the page when a focused input has text under 16 points.
+  input: {
+    flex: 1,
+    minWidth: 0,
+    minHeight: 46,
+    fontFamily: FONT_FAMILY.medium,
+    fontSize: 16,
+    color: palette.ink,
+    outlineWidth: 0,
+    outlineStyle: 'solid',
+  },
+}));

@@ -1,0 +1,36 @@
+import { useEffect, useRef } from 'react';
+import { AccessibilityInfo, type LayoutChangeEvent, type ScrollView, type Text } from 'react-native';
+
+import { SPACE } from '../constants/tokens';
+import { moveFocus } from '../utils/moveFocus';
+
+/** The share of the viewport that stays with the marked options when the explanation scrolls in. */
+const OPTIONS_VIEWPORT_SHARE = 0.56;
+
+/** Returns to the top and focuses the stem for each new `questionId`, and scrolls the explanation into view. */
+export function useQuestionScroll(questionId: string) {
+  const scrollRef = useRef<ScrollView>(null);
+  const stemRef = useRef<Text>(null);
+  const viewportHeight = useRef(0);
+
+  useEffect(() => {
+    scrollRef.current?.scrollTo({ y: 0, animated: false });
+    moveFocus(stemRef.current);
+  }, [questionId]);
+
+  function measureViewport({ nativeEvent }: LayoutChangeEvent): void {
+    viewportHeight.current = nativeEvent.layout.height;
+  }
+
+  async function revealExplanation({ nativeEvent }: LayoutChangeEvent): Promise<void> {
+    const { y: top, height } = nativeEvent.layout;
+    const isMotionReduced = await AccessibilityInfo.isReduceMotionEnabled();
+    const y = Math.min(
+      top - viewportHeight.current * OPTIONS_VIEWPORT_SHARE,
+      top + height + SPACE.md - viewportHeight.current,
+    );
+    if (y > 0) scrollRef.current?.scrollTo({ y, animated: !isMotionReduced });
+  }
+
+  return { scrollRef, stemRef, measureViewport, revealExplanation };
+}

@@ -1,0 +1,48 @@
+export const practiceStrings = {
+  filterGroup: 'Filter',
+  filters: { all: 'All', unanswered: 'Unanswered', missed: 'Missed', bookmarked: 'Bookmarked' },
+  matchCount: (count: number, filterName: string) => `${count} ${filterName.toLowerCase()}`,
+  wholeTest: 'Whole test',
+  answered: (count: number, totalCount: number) => `${count}/${totalCount} answered`,
+  accuracy: (percent: string) => `Accuracy ${percent}`,
+  examOnlyAccuracy: (percent: string) => `Accuracy ${percent} (exams only)`,
+
+  setupTitle: 'New set',
+  sizeGroup: 'Questions',
+  allRemaining: 'All remaining',
+  orderGroup: 'Order',
+  shuffled: 'Shuffled',
+  inOrder: 'In order',
+  matching: (count: number) => (count === 1 ? '1 question matches' : `${count} questions match`),
+  noMatches: 'No questions match; try All.',
+  showAll: 'Show all questions',
+  primerTitle: 'Read the primer first',
+  primerCaption: 'The basics in 3 minutes',
+
+  addBookmark: 'Bookmark this question',
+  removeBookmark: 'Remove bookmark',
+
+  summaryTitle: 'Set summary',
+  summaryBanner: 'Set complete',
+  correct: 'Correct',
+  missed: 'Missed',
+  missedHeading: 'Missed questions',
+  noMisses: 'No misses. Well done.',
+  hasMisses: 'Each miss shows you what to learn next.',
+  practiceMisses: 'Practice my misses',
+} as const;
+
+export const questionStrings = {
+  title: 'Explanation',
+  options: 'Answers',
+  optionLetters: ['A', 'B', 'C', 'D'],
+  correctAnswer: 'Correct answer',
+  chosenCorrect: 'Your answer: correct',
+  chosenWrong: 'Your answer: wrong',
+  verdicts: { correct: 'Correct', wrong: 'Wrong', blank: 'Not answered' },
+  why: 'Why',
+  whyWrong: 'Why your answer is wrong',
+  correctIs: (option: string) => `The correct answer is: ${option}.`,
+  reference: (sourceRef: string, questionId: string) => `Source: ${sourceRef} · Question ${questionId}`,
+  readPrimer: 'Read the primer',
+} as const;
