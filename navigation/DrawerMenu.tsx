@@ -1,0 +1,94 @@
+import { type DrawerContentComponentProps, useDrawerStatus } from '@react-navigation/drawer';
+import { useEffect, useRef } from 'react';
+import { ScrollView, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+
+import { Glyph } from '../components/Glyph';
+import { Column, Row } from '../components/Layout';
+import { Logo } from '../components/Logo';
+import { Touchable } from '../components/Touchable';
+import { Typography } from '../components/Typography';
+import type { GlyphName } from '../constants/iconNames';
+import { RADIUS, SPACE } from '../constants/tokens';
+import { createStyleHook } from '../hooks/usePalette';
+import { commonStrings } from '../i18n/common';
+import { moveFocus } from '../utils/moveFocus';
+import type { DrawerRoutes } from './routes';
+
+const ENTRY_ICONS: Record<keyof DrawerRoutes, GlyphName> = {
+  Home: 'home-outline',
+  Practice: 'list-outline',
+  Flashcards: 'albums-outline',
+  Exam: 'document-text-outline',
+  Progress: 'stats-chart-outline',
+  Badges: 'ribbon-outline',
+  Settings: 'settings-outline',
+};
+
+export function DrawerMenu({ state, navigation }: DrawerContentComponentProps) {
+  const styles = useStyles();
+  const insets = useSafeAreaInsets();
+  const isOpen = useDrawerStatus() === 'open';
+  const currentEntryRef = useRef<View>(null);
+
+  useEffect(() => {
+    if (isOpen) moveFocus(currentEntryRef.current);
+  }, [isOpen]);
+
+  function openEntry(name: string): void {
+    navigation.closeDrawer();
+    navigation.navigate(name);
+  }
+
+  // A closed drawer stays mounted, so it is taken out of the reading and tab orders.
+  return (
+    <ScrollView role="navigation" aria-label={commonStrings.menu} aria-hidden={!isOpen} tabIndex={-1} bounces={false}>
+      <Row style={[styles.brand, { paddingTop: insets.top + SPACE.xl, paddingLeft: insets.left + SPACE.gutter }]}>
+        <Logo size={52} />
+        <Column gap="none" isFlexible>
+          <Typography variant="title" tone="onFill">
+            {commonStrings.appName}
+          </Typography>
+          <Typography variant="caption" tone="onFill">
+            {commonStrings.tagline}
+          </Typography>
+        </Column>
+      </Row>
+      <View style={[styles.entries, { marginLeft: insets.left, marginBottom: insets.bottom }]}>
+        {(state.routeNames as (keyof DrawerRoutes)[]).map((name, index) => {
+          const isCurrent = index === state.index;
+          return (
+            <Touchable
+              key={name}
+              ref={isCurrent ? currentEntryRef : undefined}
+              aria-label={commonStrings.drawer[name]}
+              aria-current={isCurrent ? 'page' : undefined}
+              tabIndex={isOpen ? 0 : -1}
+              onPress={() => openEntry(name)}
+              style={[styles.entry, isCurrent && styles.currentEntry]}
+            >
+              <Glyph name={ENTRY_ICONS[name]} tone={isCurrent ? 'accent' : 'secondary'} size={22} />
+              <Typography variant="stem" tone={isCurrent ? 'accent' : 'ink'}>
+                {commonStrings.drawer[name]}
+              </Typography>
+            </Touchable>
+          );
+        })}
+      </View>
+    </ScrollView>
+  );
+}
+
+const useStyles = createStyleHook((palette) => ({
+  brand: { paddingBottom: SPACE.xl, paddingRight: SPACE.md, backgroundColor: palette.band },
+  entries: { padding: SPACE.md, gap: SPACE.xs },
+  entry: {
+    minHeight: 52,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: SPACE.lg,
+    paddingHorizontal: SPACE.lg,
+    borderRadius: RADIUS.sheet,
+  },
+  currentEntry: { backgroundColor: palette.accentTint },
+}));

@@ -1,0 +1,44 @@
+import { useDeferredValue, useState } from 'react';
+
+import { Glyph } from '../components/Glyph';
+import { IconButton } from '../components/IconButton';
+import { Spinner } from '../components/Spinner';
+import { TextField } from '../components/TextField';
+import { useSearch } from '../hooks/useSearch';
+import { commonStrings } from '../i18n/common';
+import { searchStrings } from '../i18n/learn';
+import { Page } from './parts/Page';
+import { SearchResults } from './parts/SearchResults';
+import { TopicGroups } from './parts/TopicGroups';
+
+export function TopicListScreen() {
+  const search = useSearch();
+  const [input, setInput] = useState('');
+  const query = useDeferredValue(input.trim());
+
+  function renderBody() {
+    if (query === '') return <TopicGroups />;
+    return search ? <SearchResults query={query} search={search} /> : <Spinner />;
+  }
+
+  return (
+    <Page title={commonStrings.drawer.Practice}>
+      <TextField
+        label={searchStrings.label}
+        placeholder={searchStrings.placeholder}
+        value={input}
+        onChangeText={setInput}
+        autoCapitalize="none"
+        enterKeyHint="search"
+        leading={<Glyph name="search" tone="secondary" />}
+        trailing={
+          input !== '' && (
+            <IconButton icon="close" label={searchStrings.clear} tone="secondary" onPress={() => setInput('')} />
+          )
+        }
+        testID="search"
+      />
+      {renderBody()}
+    </Page>
+  );
+}

@@ -1,0 +1,24 @@
+// The screens that load after Home is on screen. They form one bundle chunk on the web.
+export { BadgesScreen } from './BadgesScreen';
+export { CardBrowseScreen } from './CardBrowseScreen';
+export { CardReviewScreen } from './CardReviewScreen';
+export { DeckScreen } from './DeckScreen';
+export { DisclaimerScreen } from './DisclaimerScreen';
+export { DrillListScreen } from './DrillListScreen';
+export { DrillScreen } from './DrillScreen';
+export { ExamIntroScreen } from './ExamIntroScreen';
+export { ExamSessionScreen } from './ExamSessionScreen';
+export { ExplanationScreen } from './ExplanationScreen';
+export { KeyNumbersScreen } from './KeyNumbersScreen';
+export { PracticeSetScreen } from './PracticeSetScreen';
+export { PrimerScreen } from './PrimerScreen';
+export { ProgressScreen } from './ProgressScreen';
+export { SetSetupScreen } from './SetSetupScreen';
+export { SettingsScreen } from './SettingsScreen';
+export { SourcesScreen } from './SourcesScreen';
+export { StudyGuideScreen } from './StudyGuideScreen';
+export { StudyPlanScreen } from './StudyPlanScreen';
+export { TermListScreen } from './TermListScreen';
+export { TermScreen } from './TermScreen';
+export { TestDayScreen } from './TestDayScreen';
+export { TopicListScreen } from './TopicListScreen';

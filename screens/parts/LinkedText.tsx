@@ -1,0 +1,54 @@
+import { useMemo, useState } from 'react';
+import { Text } from 'react-native';
+
+import { Dialog } from '../../components/Dialog';
+import { Typography, type TypographyProps } from '../../components/Typography';
+import { useTermLinker } from '../../hooks/useLessons';
+import { createStyleHook } from '../../hooks/usePalette';
+import type { Term } from '../../study/lessons';
+import { TermDetails } from './TermDetails';
+
+type LinkedTextProps = Omit<TypographyProps, 'children'> & {
+  text: string;
+  /** Set on an unanswered question, where a term's diagram could show the answer. */
+  hidesDiagrams?: boolean;
+  onTermOpen?: () => void;
+};
+
+/** Running text in which a tap on a trade word opens its definition. */
+export function LinkedText({ text, hidesDiagrams, onTermOpen, ...typographyProps }: LinkedTextProps) {
+  const styles = useStyles();
+  const linkTerms = useTermLinker();
+  const segments = useMemo(() => linkTerms(text), [linkTerms, text]);
+  const [openTerm, setOpenTerm] = useState<Term | null>(null);
+
+  function openDefinition(term: Term): void {
+    setOpenTerm(term);
+    onTermOpen?.();
+  }
+
+  return (
+    <>
+      <Typography {...typographyProps}>
+        {segments.map(({ text: segmentText, term }) =>
+          term ? (
+            <Text key={term.id} role="button" onPress={() => openDefinition(term)} style={styles.term}>
+              {segmentText}
+            </Text>
+          ) : (
+            segmentText
+          ),
+        )}
+      </Typography>
+      {openTerm && (
+        <Dialog title={openTerm.name} onClose={() => setOpenTerm(null)}>
+          <TermDetails term={openTerm} hidesDiagram={hidesDiagrams} />
+        </Dialog>
+      )}
+    </>
+  );
+}
+
+const useStyles = createStyleHook((palette) => ({
+  term: { textDecorationLine: 'underline', textDecorationStyle: 'dotted', textDecorationColor: palette.accent },
+}));

@@ -1,0 +1,88 @@
+import { memo } from 'react';
+
+import { ListCard } from '../../components/Card';
+import { EmptyNotice } from '../../components/EmptyNotice';
+import { ListRow } from '../../components/ListRow';
+import { PagedList } from '../../components/PagedList';
+import { PillButton } from '../../components/PillButton';
+import { Typography } from '../../components/Typography';
+import type { GlyphName } from '../../constants/iconNames';
+import { useAppNavigation } from '../../hooks/useAppNavigation';
+import { searchStrings } from '../../i18n/learn';
+import type { SearchKind, StudyDocument } from '../../study/searchDocuments';
+import { MAX_QUERY_LENGTH, type TextSearch } from '../../utils/textSearch';
+import { useSetLauncher } from './useSetLauncher';
+
+const KIND_ICONS: Record<SearchKind, GlyphName> = {
+  term: 'text-outline',
+  primer: 'book-outline',
+  question: 'help-circle-outline',
+  card: 'albums-outline',
+};
+
+type SearchResultsProps = { query: string; search: TextSearch<StudyDocument> };
+
+export const SearchResults = memo(function SearchResults({ query, search }: SearchResultsProps) {
+  const navigation = useAppNavigation();
+  const { launchSet, replaceDialog } = useSetLauncher();
+
+  if (query.length > MAX_QUERY_LENGTH) {
+    return (
+      <EmptyNotice
+        icon="search"
+        title={searchStrings.tooLong}
+        message={searchStrings.tooLongAdvice(MAX_QUERY_LENGTH)}
+      />
+    );
+  }
+  const results = search(query);
+  if (results.length === 0)
+    return <EmptyNotice icon="search" title={searchStrings.noResults} message={searchStrings.noResultsAdvice} />;
+
+  function openResult({ kind, itemId }: StudyDocument): void {
+    switch (kind) {
+      case 'term':
+        return navigation.navigate('Term', { termId: itemId });
+      case 'primer':
+        return navigation.navigate('Primer', { topicId: itemId });
+      case 'question':
+        return navigation.navigate('Explanation', { questionId: itemId });
+      case 'card':
+        return navigation.navigate('CardBrowse', { source: itemId });
+    }
+  }
+
+  const questionIds = results.filter((result) => result.kind === 'question').map((result) => result.itemId);
+  return (
+    <>
+      <Typography variant="chip" tone="secondary" aria-live="polite">
+        {searchStrings.resultCount(results.length)}
+      </Typography>
+      {questionIds.length > 0 && (
+        <PillButton
+          label={searchStrings.practice(questionIds.length)}
+          onPress={() => launchSet({ questionIds, isShuffled: true })}
+        />
+      )}
+      <PagedList
+        key={query}
+        items={results}
+        renderItems={(visibleResults) => (
+          <ListCard>
+            {visibleResults.map((result) => (
+              <ListRow
+                key={result.id}
+                icon={KIND_ICONS[result.kind]}
+                title={result.title}
+                caption={searchStrings.kinds[result.kind]}
+                onPress={() => openResult(result)}
+                testID="search-result"
+              />
+            ))}
+          </ListCard>
+        )}
+      />
+      {replaceDialog}
+    </>
+  );
+});
