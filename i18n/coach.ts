@@ -14,11 +14,10 @@ function describeMix({ unseenCount, missedCount, recheckCount }: SetMix): string
 export const coachStrings = {
   studyNextReason: (mix: SetMix, testName: string) => `${describeMix(mix)}. Focus: ${testName}.`,
   readinessTitle: 'Am I ready?',
-  readinessNote:
-    'An estimate from your first tries and from answers you gave hours later. Quick retries do not count. It is not a promise.',
+  readinessNote: (passMark: number) =>
+    `You need ${passMark}% to pass. This is an estimate, not a promise. It counts first tries and answers given hours later, not quick retries.`,
   levels: { insufficient: 'Not enough answers yet', notYet: 'Not yet', close: 'Close', ready: 'Ready' },
-  scoreRange: (low: number, high: number, passMark: number) =>
-    `Expected score: ${low}–${high}%. You need ${passMark}%.`,
+  scoreRange: (low: number, high: number) => `Expect ${low}–${high}%`,
   topicAdvice: {
     answerUnseen: (topicName: string) => `Answer new questions in ${topicName}`,
     fixMisses: (topicName: string) => `Work on your misses in ${topicName}`,
@@ -30,7 +29,7 @@ export const coachStrings = {
 
 export const planStrings = {
   title: 'My tests and date',
-  summary: (testNames: string, date: string | null) => `${testNames}, ${date ?? 'no date set'}`,
+  noDateSet: 'No date set',
   allTests: 'All three tests',
   joinTests: (testNames: string[]) => testNames.join(' and '),
   noDate: 'A few minutes at a time gets you there.',

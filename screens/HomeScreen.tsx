@@ -139,7 +139,7 @@ export function HomeScreen() {
         <Shortcut
           icon="calendar-outline"
           title={planStrings.title}
-          captions={[describePlan(settings, bank)]}
+          captions={describePlan(settings, bank)}
           onPress={() => navigation.navigate('StudyPlan')}
         />
       </Grid>

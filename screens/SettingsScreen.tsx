@@ -32,7 +32,7 @@ export function SettingsScreen() {
         <ListRow
           icon="calendar-outline"
           title={planStrings.title}
-          caption={describePlan(settings, bank)}
+          caption={describePlan(settings, bank).join(' · ')}
           onPress={() => navigation.navigate('StudyPlan')}
         />
         <ListRow

@@ -40,7 +40,7 @@ export function ReadinessList({ testIds }: { testIds: readonly TestId[] }) {
 
   return (
     <>
-      <SectionTitle title={coachStrings.readinessTitle} caption={coachStrings.readinessNote} />
+      <SectionTitle title={coachStrings.readinessTitle} caption={coachStrings.readinessNote(PASS_MARK_PERCENT)} />
       <ListCard>
         {testIds.map((testId) => {
           const { level, scoreRange, advice } = estimateReadiness(learner.attempts, bank, testId, now);
@@ -52,14 +52,12 @@ export function ReadinessList({ testIds }: { testIds: readonly TestId[] }) {
               onPress={advice.kind === 'returnLater' ? undefined : () => followAdvice(testId, advice)}
               testID={`readiness-${testId}`}
             >
-              <Row>
+              <Row alignment="wrap" gap="sm">
                 <StatusChip tone={LEVEL_TONES[level]}>{coachStrings.levels[level]}</StatusChip>
+                {scoreRange && (
+                  <Typography variant="chip">{coachStrings.scoreRange(scoreRange.low, scoreRange.high)}</Typography>
+                )}
               </Row>
-              {scoreRange && (
-                <Typography variant="caption">
-                  {coachStrings.scoreRange(scoreRange.low, scoreRange.high, PASS_MARK_PERCENT)}
-                </Typography>
-              )}
               <Typography variant="caption" tone="secondary">
                 {describeAdvice(advice, bank)}
               </Typography>

@@ -4,10 +4,11 @@ import { type Bank, getScopeName } from '../../study/bank';
 import { toLocalDate } from '../../study/day';
 import type { Settings } from '../../study/learner';
 
-export function describePlan({ testIds, testDate }: Settings, bank: Bank): string {
+/** Returns two lines: the chosen tests and the test date. */
+export function describePlan({ testIds, testDate }: Settings, bank: Bank): string[] {
   const testNames = testIds.map((testId) => getScopeName(bank, testId));
-  return planStrings.summary(
+  return [
     testIds.length === bank.tests.length ? planStrings.allTests : planStrings.joinTests(testNames),
-    testDate && formatShortDate(toLocalDate(testDate)),
-  );
+    testDate ? formatShortDate(toLocalDate(testDate)) : planStrings.noDateSet,
+  ];
 }
