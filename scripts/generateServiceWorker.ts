@@ -1,13 +1,13 @@
-// Writes dist/sw.js, which caches the whole web build for offline use.
+// Writes sw.js, which caches the whole web build for offline use. Usage: generateServiceWorker.ts [build directory]
 import { generateSW } from 'workbox-build';
 
-async function generateServiceWorker(): Promise<void> {
+async function generateServiceWorker(buildDirectory: string): Promise<void> {
   const { count, size, warnings } = await generateSW({
-    globDirectory: 'dist',
+    globDirectory: buildDirectory,
     globPatterns: ['**/*.{html,js,json,ttf,png,ico}'],
     // The default ignores node_modules, under which Expo exports the assets of packages.
     globIgnores: ['metadata.json'],
-    swDest: 'dist/sw.js',
+    swDest: `${buildDirectory}/sw.js`,
     navigateFallback: '/index.html',
     inlineWorkboxRuntime: true,
     sourcemap: false,
@@ -19,4 +19,4 @@ async function generateServiceWorker(): Promise<void> {
   console.log(`Service worker precaches ${count} files, ${size} bytes.`);
 }
 
-void generateServiceWorker();
+void generateServiceWorker(process.argv[2] ?? 'dist');
