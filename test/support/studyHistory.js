@@ -65,11 +65,13 @@ function createStudent({ dispatch, getLearner, clock }, options) {
   const answerCounts = new Map();
   const getToday = () => toDay(clock.getNow());
   let stepMs = STEP_DURATION_MS;
+  let todayExamIds = [];
 
   /** Sets the clock so that `stepCount` answers and reviews fit between midnight and `endTime`. */
   function beginDay(endTime, stepCount) {
     stepMs = Math.min(STEP_DURATION_MS, Math.floor((endTime - startOfDay(endTime)) / Math.max(1, stepCount)));
     clock.setNow(endTime - stepCount * stepMs);
+    todayExamIds = [];
   }
 
   function chooseOption({ id, options, correctIndex }) {
@@ -101,8 +103,8 @@ function createStudent({ dispatch, getLearner, clock }, options) {
   /** The set stays open when `answerCount` is less than `size`. */
   function practiceSet(size, answerCount = size) {
     const { questionIds } = findActiveSet(dispatch(startSet, chooseSetRequest(size)));
-    // An answer depends only on the exams of the last few hours, and a day's sets precede its exams.
-    const recordIds = { attempts: questionIds, dayActivity: [getToday()], examSessions: [] };
+    // An answer depends only on the exams of the last few hours.
+    const recordIds = { attempts: questionIds, dayActivity: [getToday()], examSessions: todayExamIds };
     dispatch(applyRuleBatch, clock, recordIds, (applyRule) => {
       for (const questionId of questionIds.slice(0, answerCount)) {
         const question = getQuestion(bank, questionId);
@@ -122,6 +124,7 @@ function createStudent({ dispatch, getLearner, clock }, options) {
   function answerExam(testId, questionCount, blankProbability = 0) {
     const { id, questionIds } = findOpenExam(dispatch(startExam, testId));
     const choices = [];
+    todayExamIds.push(id);
     dispatch(applyRuleBatch, clock, { examSessions: [id], dayActivity: [getToday()] }, (applyRule) => {
       for (const [index, questionId] of questionIds.slice(0, questionCount).entries()) {
         const chosenIndex = random.nextFloat() < blankProbability ? null : chooseOption(getQuestion(bank, questionId));
@@ -160,7 +163,7 @@ function createStudent({ dispatch, getLearner, clock }, options) {
  * `clock`. Yields after each day, so that the caller can save or restart.
  */
 export function* playStudyHistory(app, options) {
-  const { bank, endDate, dayCount, answerCount, examCount = 0, cardsPerDay = 30 } = options;
+  const { bank, endDate, dayCount, answerCount, examCount = 0, examDelayMs = 0, cardsPerDay = 30 } = options;
   const { openSetAnswerCount = 0, openExamAnswerCount = 0, settings = {} } = options;
   const student = createStudent(app, options);
   const countBeforeDay = (total, dayIndex) => Math.floor((total * dayIndex) / dayCount);
@@ -173,11 +176,12 @@ export function* playStudyHistory(app, options) {
       cardsPerDay + dayAnswerCount + examIndexes.length * EXAM_LENGTHS.GK + openSetAnswerCount + openExamAnswerCount;
     const remainingDayCount = dayCount - 1 - dayIndex;
 
-    student.beginDay(subDays(endDate, remainingDayCount), maxStepCount);
+    student.beginDay(subDays(endDate, remainingDayCount) - examDelayMs, maxStepCount);
     student.reviewCards(cardsPerDay);
     for (let remainingCount = dayAnswerCount; remainingCount > 0; remainingCount -= SET_SIZE) {
       student.practiceSet(Math.min(SET_SIZE, remainingCount));
     }
+    app.clock.advanceTime(examDelayMs);
     for (const examIndex of examIndexes) student.takeExam(EXAM_ROTATION[examIndex % EXAM_ROTATION.length]);
     app.dispatch(markBadgesCelebrated);
 
@@ -196,6 +200,7 @@ export function* playStudyHistory(app, options) {
  * @param options.dayCount Consecutive study days.
  * @param options.answerCount Answers in finished practice sets, spread evenly over the days.
  * @param [options.examCount] Submitted exams, spread likewise. Their answers are in addition to `answerCount`.
+ * @param [options.examDelayMs] The break before each day's exams. It must fit between midnight and `endDate`.
  * @param [options.cardsPerDay] The most card reviews in a day.
  * @param [options.initialAccuracy] The probability of a correct first answer to a question.
  * @param [options.finalAccuracy] The probability that repeated answers approach.

@@ -4,6 +4,8 @@ import { getStorageKey } from '../../../stores/storageFormat';
 import { rateCard } from '../../../study/deck';
 import { createEmptyLearner } from '../../../study/learner';
 import { resetProgress } from '../../../study/settings';
+import { mapValues } from '../../../utils/collections';
+import { createClockStandIn } from '../../standIns/clock';
 import { createDiagnosticsStandIn } from '../../standIns/diagnostics';
 import { createStorageStandIn } from '../../standIns/storage';
 import { createStoredEntries } from '../../support/storedEntries';
@@ -49,6 +51,14 @@ describe('start', () => {
     app.clock.setNow('2027-01-20T12:00');
 
     expect((await restartApp(repairingApp)).getLearner().cardStates[cardId].dueDate).toBe('2027-01-08');
+  });
+
+  test('under a clock set far back changes only the due dates', async () => {
+    const app = await launchSampleApp({ clock: createClockStandIn('2001-01-01T12:00') });
+    const dueDate = expect.stringMatching(/^2001-01-/);
+    const cardStates = mapValues(sampleLearner.cardStates, (state) => ({ ...state, dueDate }));
+
+    expect(app.getLearner()).toEqual({ ...sampleLearner, cardStates });
   });
 
   test('blocks study on invalid content and writes nothing', async () => {
