@@ -23,7 +23,7 @@ function writeAndReadStore({ databaseName, storeName, entries }) {
 
 /** Stores `entries` for the app at `baseUrl`, from a page of that origin that does not run the app. */
 export async function writeBrowserEntries(page, baseUrl, entries) {
-  await page.goto(`${baseUrl}/manifest.json`);
+  await page.goto(`${baseUrl}/metadata.json`);
   await page.evaluate(writeAndReadStore, { ...DATABASE, entries });
 }
 
