@@ -7,6 +7,7 @@ const sharedPalette = {
   rightFillDeep: '#064E3B',
   wrongFill: '#C62828',
   amberFill: '#B45309',
+  amberFillDeep: '#78350F',
   bandDeep: '#1E3A8A',
   tealFill: '#0F766E',
   violetFill: '#6D28D9',
