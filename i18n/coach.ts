@@ -40,7 +40,7 @@ export const planStrings = {
   allAnswered: (daysLeft: number) =>
     `${formatCount(daysLeft, 'day')} left. You have seen every question. Now fix misses and take exams.`,
   onPace: (daysLeft: number, questionsPerDay: number, examDayCount: number, answeredToday: number) =>
-    `${formatCount(daysLeft, 'day')} left. ${formatCount(questionsPerDay, 'new question')} a day leaves ${examDayCount} days for exams. Today: ${answeredToday} done.`,
+    `${formatCount(daysLeft, 'day')} left. Do ${formatCount(questionsPerDay, 'new question')} a day to keep ${examDayCount} days for exams. New today: ${answeredToday}.`,
   tooShort: (daysLeft: number, unseenCount: number) =>
     `${formatCount(daysLeft, 'day')} left. That is too short for ${formatCount(unseenCount, 'new question')} and practice exams. Move your test if you can. If not, use Study next.`,
   testsHeading: 'Which tests will you take?',

@@ -46,23 +46,38 @@ export function DrillScreen({ route }: RouteProps<'Drill'>) {
     if (!isTapGuarded()) setPartState({ partIndex, round: chooseDrillStep(round, stepIndex) });
   }
 
+  /** An `index` past the last part leaves the drill. */
+  function goToPart(index: number): void {
+    if (isTapGuarded()) return;
+    if (drill?.parts[index]) setPartState(createPartState(index));
+    else navigation.goBack();
+  }
+
+  const orderedSteps = round.orderedCount > 0 && (
+    <Card>
+      {part.steps.slice(0, round.orderedCount).map((step, index) => (
+        <NumberedItem key={step.text} number={earlierStepCount + index + 1}>
+          <Typography variant="label" testID="ordered-step">
+            {step.text}
+          </Typography>
+          {(isComplete || index === round.orderedCount - 1) && (
+            <Typography variant="caption" tone="secondary">
+              {step.reason}
+            </Typography>
+          )}
+        </NumberedItem>
+      ))}
+    </Card>
+  );
+
   const footer = isComplete && (
     <Row alignment="wrap" gap="sm">
+      <PillButton variant="outlined" label={commonStrings.tryAgain} onPress={() => goToPart(partIndex)} isFlexible />
       <PillButton
-        variant="outlined"
-        label={commonStrings.tryAgain}
-        onPress={() => setPartState(createPartState(partIndex))}
+        label={isLastPart ? commonStrings.done : drillStrings.nextPart}
+        onPress={() => goToPart(partIndex + 1)}
         isFlexible
       />
-      {isLastPart ? (
-        <PillButton label={commonStrings.done} onPress={navigation.goBack} isFlexible />
-      ) : (
-        <PillButton
-          label={drillStrings.nextPart}
-          onPress={() => setPartState(createPartState(partIndex + 1))}
-          isFlexible
-        />
-      )}
     </Row>
   );
 
@@ -78,25 +93,12 @@ export function DrillScreen({ route }: RouteProps<'Drill'>) {
           </Typography>
         )}
       </Column>
-      {round.orderedCount > 0 && (
-        <Card>
-          {part.steps.slice(0, round.orderedCount).map((step, index) => (
-            <NumberedItem key={step.text} number={earlierStepCount + index + 1}>
-              <Typography variant="label" testID="ordered-step">
-                {step.text}
-              </Typography>
-              {(isComplete || index === round.orderedCount - 1) && (
-                <Typography variant="caption" tone="secondary">
-                  {step.reason}
-                </Typography>
-              )}
-            </NumberedItem>
-          ))}
-        </Card>
-      )}
+      {!isComplete && orderedSteps}
       <Typography ref={stemRef} variant="stem" tone={isComplete ? 'right' : 'ink'}>
         {isComplete ? drillStrings.result(round.mistakeCount) : prompt}
       </Typography>
+      {/* With every reason shown, the list would push the result off the screen. */}
+      {isComplete && orderedSteps}
       <Column gap="sm">
         {round.remainingIndexes.map((stepIndex) => (
           <OptionCard

@@ -1,3 +1,6 @@
+import { useEffect, useRef } from 'react';
+import type { ScrollView } from 'react-native';
+
 import { Card } from '../components/Card';
 import { ChipButton } from '../components/ChipButton';
 import { FigureStrip } from '../components/FigureStrip';
@@ -39,6 +42,7 @@ export function HomeScreen() {
   const { installation } = useServices();
   const { learner, now, today } = useLearner();
   const { launchSet, replaceDialog } = useSetLauncher();
+  const scrollRef = useRef<ScrollView>(null);
 
   const { profile, settings } = learner;
   const activity = getDayActivity(learner, today);
@@ -51,9 +55,14 @@ export function HomeScreen() {
 
   const launchStudyNext = () => launchSet({ questionIds, isShuffled: true, studyNextReason: reason });
 
+  // The plan's shortcut is a screen below PlanNotice, so a new pace or warning would otherwise go unseen.
+  useEffect(() => {
+    scrollRef.current?.scrollTo({ y: 0, animated: false });
+  }, [settings.testDate, settings.testIds]);
+
   return (
-    <Page title={commonStrings.drawer.Home}>
-      <Column gap="xs">
+    <Page title={commonStrings.drawer.Home} scrollRef={scrollRef}>
+      <Column gap="sm">
         <Row alignment="spread" gap="xs">
           <Typography variant="heading" headingLevel={2}>
             {profile.xpTotal === 0 ? homeStrings.firstGreeting : homeStrings.greeting}
