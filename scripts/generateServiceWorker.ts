@@ -6,7 +6,7 @@ async function generateServiceWorker(buildDirectory: string): Promise<void> {
     globDirectory: buildDirectory,
     globPatterns: ['**/*.{html,js,json,ttf,png,ico}'],
     // The default ignores node_modules, under which Expo exports the assets of packages.
-    globIgnores: ['metadata.json'],
+    globIgnores: [],
     swDest: `${buildDirectory}/sw.js`,
     navigateFallback: '/index.html',
     inlineWorkboxRuntime: true,
