@@ -4,6 +4,7 @@ const globals = require('globals');
 
 const SHARED_DIRECTORIES = ['assets', 'constants', 'i18n', 'utils'];
 const SERVICE_INTERFACES = 'services/interfaces.ts';
+const UNSHIPPED_FILES = ['dev/**', 'scripts/**', 'test/**'];
 
 /** What each layer may import besides itself, packages and SHARED_DIRECTORIES. See docs/architecture.md. */
 const ALLOWED_IMPORTS = {
@@ -31,11 +32,11 @@ const HERMES_MESSAGE = 'Hermes does not implement this API.';
 module.exports = defineConfig([
   { ignores: ['dist/', 'build/', '**/.expo/', 'test-results/', 'playwright-report/'] },
   expoConfig,
+  { ignores: UNSHIPPED_FILES, rules: { 'import/no-restricted-paths': ['error', { zones: importZones }] } },
   {
     files: ['**/*.{ts,tsx}'],
-    ignores: ['dev/**', 'scripts/**', 'test/**'],
+    ignores: UNSHIPPED_FILES,
     rules: {
-      'import/no-restricted-paths': ['error', { zones: importZones }],
       '@typescript-eslint/consistent-type-imports': 'error',
       '@typescript-eslint/no-explicit-any': 'error',
       'no-restricted-properties': [
