@@ -4,14 +4,15 @@ import { AccessibilityInfo, type LayoutChangeEvent, type ScrollView, type Text }
 import { SPACE } from '../constants/tokens';
 import { moveFocus } from '../utils/moveFocus';
 
-/** The share of the viewport that stays with the marked options when the explanation scrolls in. */
-const OPTIONS_VIEWPORT_SHARE = 0.56;
+/** The largest share of the viewport that stays with the marked options when the explanation scrolls in. */
+const MAX_OPTIONS_VIEWPORT_SHARE = 0.68;
 
 /** Returns to the top and focuses the stem for each new `questionId`, and scrolls the explanation into view. */
 export function useQuestionScroll(questionId: string) {
   const scrollRef = useRef<ScrollView>(null);
   const stemRef = useRef<Text>(null);
   const viewportHeight = useRef(0);
+  const optionsHeight = useRef(0);
 
   useEffect(() => {
     scrollRef.current?.scrollTo({ y: 0, animated: false });
@@ -22,15 +23,19 @@ export function useQuestionScroll(questionId: string) {
     viewportHeight.current = nativeEvent.layout.height;
   }
 
+  function measureOptions({ nativeEvent }: LayoutChangeEvent): void {
+    optionsHeight.current = nativeEvent.layout.height + 2 * SPACE.md;
+  }
+
   async function revealExplanation({ nativeEvent }: LayoutChangeEvent): Promise<void> {
     const { y: top, height } = nativeEvent.layout;
     const isMotionReduced = await AccessibilityInfo.isReduceMotionEnabled();
     const y = Math.min(
-      top - viewportHeight.current * OPTIONS_VIEWPORT_SHARE,
+      top - Math.min(optionsHeight.current, viewportHeight.current * MAX_OPTIONS_VIEWPORT_SHARE),
       top + height + SPACE.md - viewportHeight.current,
     );
     if (y > 0) scrollRef.current?.scrollTo({ y, animated: !isMotionReduced });
   }
 
-  return { scrollRef, stemRef, measureViewport, revealExplanation };
+  return { scrollRef, stemRef, measureViewport, measureOptions, revealExplanation };
 }

@@ -7,6 +7,7 @@ export const cardStrings = {
   startReview: 'Start review',
   howItWorks: (limit: number) => `Cards come back just before you forget them. You get up to ${limit} new ones a day.`,
   caughtUp: (date: string) => `All caught up — next card due ${date}.`,
+  limitReached: (limit: number) => `You have had your ${limit} new cards for today. More come tomorrow.`,
   reviewOtherDecks: 'Review the other topics',
   browseAll: 'Flip through all cards',
   browseCaption: 'Any time. It does not change your schedule.',

@@ -51,5 +51,6 @@ export const examStrings = {
   review: 'Review',
   reviewMissed: (count: number) => `Missed (${count})`,
   reviewAll: (count: number) => `All (${count})`,
+  wrongAnswer: (option: string) => `Wrong. You chose: ${option}`,
   correctAnswer: (option: string) => `Correct answer: ${option}`,
 } as const;

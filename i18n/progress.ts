@@ -1,18 +1,23 @@
 import { formatCount } from './format';
 
+function describeBasis(isExamOnly: boolean): string {
+  return isExamOnly ? ' (exams only)' : '';
+}
+
 export const progressStrings = {
   empty: 'No activity yet.',
   emptyAdvice: 'Answer a few questions. Your scores and weak topics will show here.',
   goPractice: 'Choose a topic',
   overall: 'Overall accuracy',
-  overallCaption: (correctCount: number, attemptedCount: number) =>
-    `Your latest answer is right on ${correctCount} of ${formatCount(attemptedCount, 'question')}.`,
+  overallCaption: (correctCount: number, attemptedCount: number, isExamOnly: boolean) =>
+    `Your latest answer is right on ${correctCount} of ${formatCount(attemptedCount, 'question')}${describeBasis(isExamOnly)}.`,
   noAnswers: 'Answer a question to see it.',
   practiced: 'Practiced',
   currentStreak: 'Current streak',
   bestStreak: 'Best streak',
   weakest: 'Weakest topics',
-  weakTopic: (percent: string, missedCount: number) => `Accuracy ${percent} · ${missedCount} missed`,
+  weakTopic: (percent: string, missedCount: number, isExamOnly: boolean) =>
+    `Accuracy ${percent}${describeBasis(isExamOnly)} · ${missedCount}\u00A0missed`,
   byTest: 'By test and topic',
   activity: (dayCount: number) => `Last ${dayCount} days`,
   activitySummary: (questionCount: number, cardCount: number, dayCount: number) =>

@@ -31,6 +31,10 @@ export function CardBrowseScreen({ route }: RouteProps<'CardBrowse'>) {
   if (!card) return <NotFoundScreen />;
   const isLastCard = index === cards.length - 1;
 
+  function goToPrevious(): void {
+    if (!isTapGuarded()) setPosition({ index: index - 1, isFlipped: false });
+  }
+
   function goToNext(): void {
     if (isTapGuarded()) return;
     if (isLastCard) navigation.goBack();
@@ -47,7 +51,7 @@ export function CardBrowseScreen({ route }: RouteProps<'CardBrowse'>) {
       footer={
         <StepButtons
           hasPrevious={index > 0}
-          onPrevious={() => setPosition({ index: index - 1, isFlipped: false })}
+          onPrevious={goToPrevious}
           nextLabel={isLastCard ? commonStrings.done : commonStrings.next}
           onNext={goToNext}
         />

@@ -29,8 +29,7 @@ export function CardReviewScreen({ route }: RouteProps<'CardReview'>) {
   const isTapGuarded = useTapGuard(`${card?.id}:${isFlipped}`);
 
   if (deck.totalCount === 0) return <NotFoundScreen />;
-  if (!card)
-    return <CaughtUpScreen deckId={deckId} nextDueDate={deck.nextDueDate ?? today} reviewedCount={reviewedCount} />;
+  if (!card) return <CaughtUpScreen deckId={deckId} deck={deck} reviewedCount={reviewedCount} />;
 
   const flipCard = () => setFlippedCardId(card.id);
 

@@ -11,14 +11,14 @@ import { formatShortDate } from '../i18n/format';
 import { AGAIN_CARDS } from '../navigation/routes';
 import { XP_REWARDS } from '../study/activity';
 import { ALL_TOPICS } from '../study/bank';
-import { type Day, toLocalDate } from '../study/day';
-import { getDeckStatus, listCardsRatedAgain } from '../study/deck';
+import { toLocalDate } from '../study/day';
+import { type DeckStatus, getDeckStatus, listCardsRatedAgain, NEW_CARDS_PER_DAY } from '../study/deck';
 import { BadgeCelebration } from './parts/BadgeCelebration';
 import { Page } from './parts/Page';
 
-type CaughtUpScreenProps = { deckId: string; nextDueDate: Day; reviewedCount: number };
+type CaughtUpScreenProps = { deckId: string; deck: DeckStatus; reviewedCount: number };
 
-export function CaughtUpScreen({ deckId, nextDueDate, reviewedCount }: CaughtUpScreenProps) {
+export function CaughtUpScreen({ deckId, deck, reviewedCount }: CaughtUpScreenProps) {
   const navigation = useAppNavigation();
   const bank = useBank();
   const { learner, today } = useLearner();
@@ -35,7 +35,8 @@ export function CaughtUpScreen({ deckId, nextDueDate, reviewedCount }: CaughtUpS
       <EmptyNotice
         icon="checkmark-done"
         tone="right"
-        title={cardStrings.caughtUp(formatShortDate(toLocalDate(nextDueDate)))}
+        title={cardStrings.caughtUp(formatShortDate(toLocalDate(deck.nextDueDate ?? today)))}
+        message={deck.newCount > 0 ? cardStrings.limitReached(NEW_CARDS_PER_DAY) : undefined}
       >
         {reviewedCount > 0 && (
           <FigureStrip

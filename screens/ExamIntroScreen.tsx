@@ -14,6 +14,7 @@ import { Typography } from '../components/Typography';
 import { getScopeIcon } from '../constants/scopeIcons';
 import { useBank, useDispatch } from '../hooks/useAppContext';
 import { useAppNavigation } from '../hooks/useAppNavigation';
+import { useDialogState } from '../hooks/useDialogState';
 import { useLearner } from '../hooks/useLearner';
 import { commonStrings } from '../i18n/common';
 import { examStrings } from '../i18n/exam';
@@ -34,7 +35,7 @@ export function ExamIntroScreen({ route }: { route: { params: DrawerRoutes['Exam
   const [testId, setTestId] = useState(
     TEST_IDS.find((id) => id === route.params?.testId) ?? getDefaultTestId(learner.settings),
   );
-  const [isAskingToDiscard, setIsAskingToDiscard] = useState(false);
+  const [isAskingToDiscard, setIsAskingToDiscard] = useDialogState(false);
   const openExam = findOpenExam(learner);
   const examLength = EXAM_LENGTHS[testId];
 

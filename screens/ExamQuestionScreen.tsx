@@ -49,6 +49,10 @@ export function ExamQuestionScreen({ exam }: { exam: ExamSession }) {
     dispatch(goToExamQuestion, targetIndex);
   }
 
+  function goToPrevious(): void {
+    if (!isTapGuarded()) goToQuestion(index - 1);
+  }
+
   function goToNext(): void {
     if (isTapGuarded()) return;
     if (isLastQuestion) setOpenDialog('submit');
@@ -65,7 +69,7 @@ export function ExamQuestionScreen({ exam }: { exam: ExamSession }) {
       footer={
         <StepButtons
           hasPrevious={index > 0}
-          onPrevious={() => goToQuestion(index - 1)}
+          onPrevious={goToPrevious}
           nextLabel={isLastQuestion ? examStrings.finish : commonStrings.next}
           onNext={goToNext}
         />

@@ -70,7 +70,11 @@ export function ProgressScreen() {
             <Typography variant="caption" tone="secondary">
               {overall.attemptedCount === 0
                 ? progressStrings.noAnswers
-                : progressStrings.overallCaption(overall.correctCount, overall.attemptedCount)}
+                : progressStrings.overallCaption(
+                    overall.correctCount,
+                    overall.attemptedCount,
+                    overall.practicedCount === 0,
+                  )}
             </Typography>
           </Column>
         </Row>
@@ -102,6 +106,7 @@ export function ProgressScreen() {
                   caption={progressStrings.weakTopic(
                     formatPercent(statistics.accuracyPercent),
                     statistics.attemptedCount - statistics.correctCount,
+                    statistics.practicedCount === 0,
                   )}
                   onPress={() => navigation.navigate('SetSetup', { scopeId: topic.id, filter: 'missed' })}
                   testID="weak-topic"

@@ -1,4 +1,5 @@
 import { useState } from 'react';
+import { View } from 'react-native';
 
 import { LiveRegion } from '../components/LiveRegion';
 import { OptionList } from '../components/OptionList';
@@ -35,7 +36,7 @@ export function QuestionScreen({ set }: { set: PracticeSet }) {
   const isAnswered = item.chosenIndex !== null;
   const isTapGuarded = useTapGuard(question.id);
   const readAloud = useReadAloud(question.id);
-  const { scrollRef, stemRef, measureViewport, revealExplanation } = useQuestionScroll(question.id);
+  const { scrollRef, stemRef, measureViewport, measureOptions, revealExplanation } = useQuestionScroll(question.id);
 
   function chooseOption(optionIndex: number): void {
     if (isTapGuarded()) return;
@@ -45,6 +46,10 @@ export function QuestionScreen({ set }: { set: PracticeSet }) {
     const isCorrect = optionIndex === question.correctIndex;
     haptics.signalAnswer(isCorrect);
     if (readAloud.hasSpoken()) readAloud.speak(questionStrings.verdicts[isCorrect ? 'correct' : 'wrong']);
+  }
+
+  function goToPrevious(): void {
+    if (!isTapGuarded()) setLookBackCount(lookBackCount + 1);
   }
 
   function goToNext(): void {
@@ -63,7 +68,7 @@ export function QuestionScreen({ set }: { set: PracticeSet }) {
       footer={
         <StepButtons
           hasPrevious={index > 0}
-          onPrevious={() => setLookBackCount(lookBackCount + 1)}
+          onPrevious={goToPrevious}
           nextLabel={commonStrings.next}
           isNextDisabled={!isAnswered}
           onNext={goToNext}
@@ -90,7 +95,9 @@ export function QuestionScreen({ set }: { set: PracticeSet }) {
           testID="stem"
         />
       </StemCard>
-      <OptionList item={item} mode={isAnswered ? 'revealed' : 'open'} onChoose={chooseOption} />
+      <View onLayout={measureOptions}>
+        <OptionList item={item} mode={isAnswered ? 'revealed' : 'open'} onChoose={chooseOption} />
+      </View>
       {isAnswered && (
         <ExplanationCard
           key={question.id}

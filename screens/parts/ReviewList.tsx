@@ -14,7 +14,8 @@ export function ReviewList({ sessionId, items, showsExplanations }: ReviewListPr
   const navigation = useAppNavigation();
 
   function renderRow(item: SessionItem) {
-    const { question } = item;
+    const { question, chosenIndex, isCorrect } = item;
+    const wrongOption = chosenIndex === null || isCorrect ? undefined : question.options[chosenIndex];
     const { label, tone } = getVerdict(item);
     return (
       <ListRow
@@ -26,7 +27,7 @@ export function ReviewList({ sessionId, items, showsExplanations }: ReviewListPr
         {showsExplanations && (
           <>
             <Typography variant="tag" tone={tone}>
-              {label}
+              {wrongOption === undefined ? label : examStrings.wrongAnswer(wrongOption)}
             </Typography>
             <Typography>{examStrings.correctAnswer(getCorrectOption(item))}</Typography>
             <Typography variant="caption" tone="secondary">

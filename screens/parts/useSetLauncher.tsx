@@ -1,9 +1,10 @@
-import { type ReactNode, useState } from 'react';
+import type { ReactNode } from 'react';
 
 import { Dialog } from '../../components/Dialog';
 import { PillButton } from '../../components/PillButton';
 import { useDispatch } from '../../hooks/useAppContext';
 import { useAppNavigation } from '../../hooks/useAppNavigation';
+import { useDialogState } from '../../hooks/useDialogState';
 import { useLearner } from '../../hooks/useLearner';
 import { replaceSetStrings } from '../../i18n/home';
 import type { PracticeSet } from '../../study/learner';
@@ -20,7 +21,7 @@ export function useSetLauncher(): SetLauncher {
   const navigation = useAppNavigation();
   const dispatch = useDispatch();
   const activeSet = findActiveSet(useLearner().learner);
-  const [pendingRequest, setPendingRequest] = useState<SetRequest | null>(null);
+  const [pendingRequest, setPendingRequest] = useDialogState<SetRequest | null>(null);
 
   function openSet(set: PracticeSet | undefined): void {
     setPendingRequest(null);
