@@ -4,7 +4,8 @@ import { Platform } from 'react-native';
 import { ignoreError } from '../utils/ignoreError';
 import type { Speech, Voice } from './interfaces';
 
-const LANGUAGE = 'en-US';
+/** On Android, expo-speech passes it to `Locale(language)`, which takes a language code without a region. */
+const LANGUAGE = Platform.OS === 'android' ? 'en' : 'en-US';
 
 /** Slightly slower than the default, for second-language listeners. */
 const SPEECH_RATE = 0.9;
