@@ -15,6 +15,21 @@ module.exports = {
       displayName: 'native',
       preset: 'jest-expo/android',
       roots: ['<rootDir>/test/native'],
+      setupFilesAfterEnv: ['<rootDir>/test/native/support/setup.ts'],
+      transform: {
+        '\\.[jt]sx?$': [
+          'babel-jest',
+          {
+            // Reanimated is mocked, so its worklet transform would only cost time.
+            presets: [['babel-preset-expo', { reanimated: false }]],
+            // babel-preset-expo leaves import() to Metro, and Jest's CommonJS runtime cannot evaluate it.
+            plugins: ['@babel/plugin-transform-dynamic-import'],
+            caller: { name: 'metro', bundler: 'metro', platform: 'android' },
+          },
+        ],
+      },
+      clearMocks: true,
+      fakeTimers: { enableGlobally: true },
     },
   ],
 };
