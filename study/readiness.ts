@@ -1,8 +1,17 @@
 import { countMatches, sumValues } from '../utils/collections';
+import { EVIDENCE_GAP_MS } from './attempts';
 import type { Bank, TestId } from './bank';
 import { PASS_MARK_PERCENT } from './examFormat';
-import { estimateKnowledge, getExpectedScore, type TopicEstimate } from './knowledge';
+import {
+  clampValue,
+  estimateKnowledge,
+  getDecayFactor,
+  getExpectedScore,
+  type QuestionEstimate,
+  type TopicEstimate,
+} from './knowledge';
 import type { AttemptsByQuestion } from './learner';
+import { DEFAULT_SET_SIZE } from './practice';
 
 export type ReadinessLevel = 'insufficient' | 'notYet' | 'close' | 'ready';
 
@@ -24,8 +33,16 @@ export type Readiness = {
 export const MIN_EVIDENCE_COUNT = 15;
 /** Summed `evidenceWeight` that every topic needs for 'ready'. */
 const MIN_TOPIC_EVIDENCE_WEIGHT = 6;
-const READY_SCORE_PERCENT = 90;
-const READY_LOW_PERCENT = 85;
+const READY_SCORE = 0.89;
+const READY_LOW_PERCENT = 83;
+
+/** A miss that is still answered correctly after this long counts as half confirmed. */
+const CONFIRMATION_HALF_LIFE_DAYS = 0.6;
+/** Unconfirmed misses added to the count, because a few corrections can all last by luck. */
+const CONFIRMATION_PRIOR_WEIGHT = 3;
+/** Confirmed shares between which corrections go from no credit to full credit. Recall of wording reaches the first. */
+const NO_CREDIT_SHARE = 0.72;
+const FULL_CREDIT_SHARE = 0.92;
 
 /** Half-width of a 90% normal interval, in standard errors. */
 const RANGE_Z_SCORE = 1.645;
@@ -48,34 +65,49 @@ function lacksEvidence(topic: TopicEstimate): boolean {
   return sumEvidenceWeight(topic) < MIN_TOPIC_EVIDENCE_WEIGHT;
 }
 
-/** Treats the evidence as a sample stratified by topic, so that thin or old evidence widens the range. */
-function getScoreRange(topics: TopicEstimate[], scorePercent: number): ScoreRange {
+/**
+ * Returns the credit, from 0 to 1, for correct answers that follow a miss. Any one miss that is asked often enough
+ * ends on a lucky guess or on recall of its wording, but only learning keeps nearly all of them correct for days.
+ */
+function getCorrectionCredit(examPool: QuestionEstimate[]): number {
+  const confirmations = examPool
+    .map(({ correctionSpanMs }) => correctionSpanMs)
+    .filter((spanMs) => spanMs !== null)
+    .map((spanMs) => 1 - getDecayFactor(spanMs, CONFIRMATION_HALF_LIFE_DAYS));
+  const confirmedShare = sumValues(confirmations) / (confirmations.length + CONFIRMATION_PRIOR_WEIGHT);
+  return clampValue((confirmedShare - NO_CREDIT_SHARE) / (FULL_CREDIT_SHARE - NO_CREDIT_SHARE), 0, 1);
+}
+
+/** Treats the evidence as a sample stratified by topic, so that thin or old evidence widens the margin. */
+function getMarginOfError(topics: TopicEstimate[]): number {
   const poolSize = sumValues(topics.map(({ questions }) => questions.length));
   const variances = topics.map((topic) => {
     const share = topic.questions.length / poolSize;
     const score = getExpectedScore(topic.questions);
     return (share ** 2 * score * (1 - score)) / (sumEvidenceWeight(topic) + RANGE_PRIOR_WEIGHT);
   });
-  const marginPercent = 100 * RANGE_Z_SCORE * Math.sqrt(sumValues(variances));
-  return {
-    low: Math.round(scorePercent - marginPercent),
-    high: Math.min(MAX_RANGE_PERCENT, Math.round(scorePercent + marginPercent)),
-  };
+  return RANGE_Z_SCORE * Math.sqrt(sumValues(variances));
 }
 
-function getLevel(topics: TopicEstimate[], scorePercent: number, { low }: ScoreRange): ReadinessLevel {
-  if (scorePercent >= READY_SCORE_PERCENT && low >= READY_LOW_PERCENT && !topics.some(lacksEvidence)) return 'ready';
-  return scorePercent >= PASS_MARK_PERCENT ? 'close' : 'notYet';
+function getLevel(topics: TopicEstimate[], confirmedScore: number, { low, high }: ScoreRange): ReadinessLevel {
+  if (confirmedScore >= READY_SCORE && low >= READY_LOW_PERCENT && !topics.some(lacksEvidence)) return 'ready';
+  return (low + high) / 2 >= PASS_MARK_PERCENT ? 'close' : 'notYet';
 }
 
-/** Returns the action that covers the most unknown facts, or undefined when no question can yield evidence now. */
+/** Returns the expected number of unknown facts in one shuffled set of `candidates`. */
+function estimateSetGain(candidates: QuestionEstimate[]): number {
+  const unknownCount = sumValues(candidates.map(({ knownProbability }) => 1 - knownProbability));
+  return (unknownCount * DEFAULT_SET_SIZE) / Math.max(DEFAULT_SET_SIZE, candidates.length);
+}
+
+/** Returns undefined when no question of `topics` can yield evidence now. */
 function findBestAction(topics: TopicEstimate[]): ReadinessAdvice | undefined {
   let bestAction: ReadinessAdvice | undefined;
   let bestGain = 0;
   for (const { topicId, questions } of topics) {
+    const available = questions.filter(({ idleMs }) => idleMs >= EVIDENCE_GAP_MS);
     for (const { kind, status } of TOPIC_ACTIONS) {
-      const candidates = questions.filter((estimate) => estimate.status === status && !estimate.isRecent);
-      const gain = sumValues(candidates.map(({ knownProbability }) => 1 - knownProbability));
+      const gain = estimateSetGain(available.filter((estimate) => estimate.status === status));
       if (gain > bestGain) {
         bestAction = { kind, topicId };
         bestGain = gain;
@@ -99,8 +131,13 @@ export function estimateReadiness(attempts: AttemptsByQuestion, bank: Bank, test
     return { testId, level: 'insufficient', scoreRange: null, advice: chooseAdvice(topics) };
   }
 
-  const scorePercent = 100 * getExpectedScore(examPool);
-  const scoreRange = getScoreRange(topics, scorePercent);
-  const level = getLevel(topics, scorePercent, scoreRange);
+  const score = getExpectedScore(examPool);
+  const confirmedScore = getExpectedScore(examPool, getCorrectionCredit(examPool));
+  const margin = getMarginOfError(topics);
+  const scoreRange = {
+    low: Math.round(100 * Math.min(confirmedScore, score - margin)),
+    high: Math.min(MAX_RANGE_PERCENT, Math.round(100 * (score + margin))),
+  };
+  const level = getLevel(topics, confirmedScore, scoreRange);
   return { testId, level, scoreRange, advice: level === 'ready' ? { kind: 'takeExam' } : chooseAdvice(topics) };
 }

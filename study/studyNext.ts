@@ -1,15 +1,65 @@
 import { countMatches } from '../utils/collections';
+import { EVIDENCE_GAP_MS } from './attempts';
 import { type Bank, TEST_IDS, type TestId } from './bank';
-import { estimateKnowledge, type QuestionEstimate } from './knowledge';
+import {
+  estimateKnowledge,
+  getExpectedScore,
+  LEARNING_PROBABILITY,
+  type QuestionEstimate,
+  type TopicEstimate,
+} from './knowledge';
 import type { AttemptsByQuestion, StudyNextReason } from './learner';
 import { DEFAULT_SET_SIZE } from './practice';
 
-const REGULATION_ONLY_WEIGHT = 0.3;
-const RECENT_WEIGHT = 0.05;
-const TOPIC_REPEAT_WEIGHT = 0.9;
+const REGULATION_ONLY_WEIGHT = 0.2;
+/** Upper bound on the weight of a question seen within EVIDENCE_GAP_MS, whose answer would not be evidence. */
+const MAX_RECENT_WEIGHT = 0.1;
+/** Applied once for each higher-ranked question of the same topic, which spreads a set across topics. */
+const TOPIC_REPEAT_WEIGHT = 0.95;
+/** A test's weight grows with its shortfall from this expected score. */
+const TARGET_SCORE = 0.92;
+/** Keeps a test that is past TARGET_SCORE in rotation. */
+const MIN_SHORTFALL = 0.02;
 
-function getPriority({ knownProbability, isInExamPool, isRecent }: QuestionEstimate): number {
-  return (1 - knownProbability) * (isInExamPool ? 1 : REGULATION_ONLY_WEIGHT) * (isRecent ? RECENT_WEIGHT : 1);
+type RankedQuestion = { estimate: QuestionEstimate; priority: number };
+
+/** Returns the probability that the fact is unknown now, after the explanation that followed its latest answer. */
+function getUnknownProbability({ status, knownProbability }: QuestionEstimate): number {
+  if (status === 'unseen') return 1 - knownProbability;
+  // `knownProbability` omits a miss that was not evidence.
+  return (status === 'missed' ? 1 : 1 - knownProbability) * (1 - LEARNING_PROBABILITY);
+}
+
+/** Grows with `idleMs`, so that a long session rotates through the questions instead of repeating one set. */
+function getRecencyWeight({ idleMs }: QuestionEstimate): number {
+  return idleMs < EVIDENCE_GAP_MS ? (MAX_RECENT_WEIGHT * idleMs) / EVIDENCE_GAP_MS : 1;
+}
+
+function getQuestionPriority(estimate: QuestionEstimate): number {
+  const poolWeight = estimate.isInExamPool ? 1 : REGULATION_ONLY_WEIGHT;
+  return getUnknownProbability(estimate) * getRecencyWeight(estimate) * poolWeight;
+}
+
+/** The square root favors the weakest test without excluding the misses of the others. */
+function getTestWeight(topics: TopicEstimate[]): number {
+  const examPool = topics.flatMap(({ questions }) => questions.filter(({ isInExamPool }) => isInExamPool));
+  return Math.sqrt(Math.max(MIN_SHORTFALL, TARGET_SCORE - getExpectedScore(examPool)));
+}
+
+/** The sort is stable, so equal priorities keep bank order. */
+function takeHighestRanked(candidates: RankedQuestion[]): RankedQuestion[] {
+  return [...candidates].sort((first, second) => second.priority - first.priority).slice(0, DEFAULT_SET_SIZE);
+}
+
+function rankTestQuestions(topics: TopicEstimate[]): RankedQuestion[] {
+  const testWeight = getTestWeight(topics);
+  return topics.flatMap(({ questions }) => {
+    const candidates = questions.map((estimate) => ({ estimate, priority: getQuestionPriority(estimate) }));
+    return takeHighestRanked(candidates).map(({ estimate, priority }, rank) => ({
+      estimate,
+      priority: priority * testWeight * TOPIC_REPEAT_WEIGHT ** rank,
+    }));
+  });
 }
 
 function describeSelection(selection: QuestionEstimate[]): StudyNextReason {
@@ -24,22 +74,16 @@ function describeSelection(selection: QuestionEstimate[]): StudyNextReason {
   };
 }
 
+/** Returns the DEFAULT_SET_SIZE questions of `testIds` that are most worth answering at `now`. Deterministic. */
 export function selectStudyNext(
   attempts: AttemptsByQuestion,
   bank: Bank,
   testIds: TestId[],
   now: Date,
 ): { questionIds: string[]; reason: StudyNextReason } {
-  const selection = TEST_IDS.filter((testId) => testIds.includes(testId))
-    .flatMap((testId) => estimateKnowledge(attempts, bank, testId, now))
-    .flatMap(({ questions }) =>
-      questions
-        .map((estimate) => ({ estimate, priority: getPriority(estimate) }))
-        .sort((first, second) => second.priority - first.priority)
-        .map(({ estimate, priority }, index) => ({ estimate, priority: priority * TOPIC_REPEAT_WEIGHT ** index })),
-    )
-    .sort((first, second) => second.priority - first.priority)
-    .slice(0, DEFAULT_SET_SIZE)
-    .map(({ estimate }) => estimate);
+  const candidates = TEST_IDS.filter((testId) => testIds.includes(testId)).flatMap((testId) =>
+    rankTestQuestions(estimateKnowledge(attempts, bank, testId, now)),
+  );
+  const selection = takeHighestRanked(candidates).map(({ estimate }) => estimate);
   return { questionIds: selection.map(({ question }) => question.id), reason: describeSelection(selection) };
 }
