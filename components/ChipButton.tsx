@@ -4,6 +4,7 @@ import { createStyleHook } from '../hooks/usePalette';
 import { Glyph } from './Glyph';
 import { Touchable, type TouchableProps } from './Touchable';
 import { Typography } from './Typography';
+import { useWindowLayout } from './windowLayout';
 
 const LABEL_TONES = { plain: 'ink', action: 'accent', selected: 'onFill', flagged: 'amber' } as const;
 
@@ -16,9 +17,14 @@ type ChipButtonProps = Pick<TouchableProps, 'onPress' | 'role' | 'aria-checked' 
 /** A compact control that shares a wrapping row with others. */
 export function ChipButton({ label, icon, appearance = 'action', ...touchableProps }: ChipButtonProps) {
   const styles = useStyles();
+  const { isWide } = useWindowLayout();
   const tone = LABEL_TONES[appearance];
   return (
-    <Touchable aria-label={label} style={[styles.chip, styles[appearance]]} {...touchableProps}>
+    <Touchable
+      aria-label={label}
+      style={[styles.chip, isWide ? styles.fitted : styles.stretched, styles[appearance]]}
+      {...touchableProps}
+    >
       {icon && <Glyph name={icon} tone={tone} size={16} />}
       <Typography variant="chip" tone={tone} isCentered>
         {label}
@@ -29,16 +35,16 @@ export function ChipButton({ label, icon, appearance = 'action', ...touchablePro
 
 const useStyles = createStyleHook((palette) => ({
   chip: {
-    flexGrow: 1,
     maxWidth: '100%',
     flexDirection: 'row',
     alignItems: 'center',
     justifyContent: 'center',
     gap: 6,
-    paddingHorizontal: SPACE.sm,
     borderRadius: RADIUS.sheet,
     borderWidth: 1,
   },
+  stretched: { flexGrow: 1, paddingHorizontal: SPACE.sm },
+  fitted: { alignSelf: 'flex-start', paddingHorizontal: SPACE.xl },
   plain: { backgroundColor: palette.surface, borderColor: palette.hairline },
   action: { backgroundColor: palette.surface, borderColor: palette.hairline },
   selected: { backgroundColor: palette.accentFill, borderColor: palette.accentFill },

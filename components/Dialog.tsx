@@ -2,11 +2,12 @@ import type { ReactNode } from 'react';
 import { KeyboardAvoidingView, Modal, ScrollView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
-import { RADIUS, SIZE, SPACE } from '../constants/tokens';
+import { FOCUS_RING_OFFSET, RADIUS, SIZE, SPACE } from '../constants/tokens';
 import { createStyleHook } from '../hooks/usePalette';
 import { commonStrings } from '../i18n/common';
 import { IconButton } from './IconButton';
 import { Typography } from './Typography';
+import { useWindowLayout } from './windowLayout';
 
 type DialogProps = { title: string; message?: string; onClose: () => void; children?: ReactNode };
 
@@ -14,6 +15,7 @@ type DialogProps = { title: string; message?: string; onClose: () => void; child
 export function Dialog({ title, message, onClose, children }: DialogProps) {
   const styles = useStyles();
   const insets = useSafeAreaInsets();
+  const { hasLargeText } = useWindowLayout();
   return (
     <Modal
       transparent
@@ -29,13 +31,19 @@ export function Dialog({ title, message, onClose, children }: DialogProps) {
           onAccessibilityEscape={onClose}
           style={[styles.dialog, { marginTop: insets.top + SPACE.md, marginBottom: insets.bottom + SPACE.md }]}
         >
-          <View style={styles.header}>
+          <View style={[styles.header, hasLargeText && styles.largeTextHeader]}>
             <Typography variant="section" headingLevel={2}>
               {title}
             </Typography>
             <IconButton icon="close" label={commonStrings.close} tone="secondary" onPress={onClose} />
           </View>
-          <ScrollView tabIndex={0} keyboardShouldPersistTaps="handled" contentContainerStyle={styles.content}>
+          <ScrollView
+            // A message comes with buttons. Other content may have no control, and needs a tab stop to scroll by keyboard.
+            tabIndex={message === undefined ? 0 : undefined}
+            keyboardShouldPersistTaps="handled"
+            style={styles.scroll}
+            contentContainerStyle={[styles.content, hasLargeText && styles.largeTextContent]}
+          >
             {message !== undefined && <Typography>{message}</Typography>}
             {children}
           </ScrollView>
@@ -69,5 +77,8 @@ const useStyles = createStyleHook((palette) => ({
     paddingRight: SPACE.sm,
     paddingTop: SPACE.sm,
   },
+  largeTextHeader: { alignItems: 'flex-start', paddingLeft: SPACE.md },
+  scroll: { outlineOffset: -FOCUS_RING_OFFSET },
   content: { padding: SPACE.gutter, paddingTop: SPACE.xs, gap: SPACE.md },
+  largeTextContent: { paddingHorizontal: SPACE.md },
 }));

@@ -1,16 +1,31 @@
 import { type ReactNode, useEffect, useState } from 'react';
-import { AccessibilityInfo, Animated, Easing, Platform, type StyleProp, type ViewStyle } from 'react-native';
+import {
+  AccessibilityInfo,
+  Animated,
+  Easing,
+  Platform,
+  type StyleProp,
+  StyleSheet,
+  type ViewStyle,
+} from 'react-native';
+import { useWindowLayout } from './windowLayout';
 
 const TIMINGS = {
   flip: { duration: 180, easing: Easing.out(Easing.quad) },
   pop: { duration: 600, delay: 200, easing: Easing.out(Easing.back(3)) },
 };
 
+// The setting can only be read asynchronously. It is cached so that the first frame already honours it.
+let isMotionReduced = true;
+const setMotionReduced = (isReduced: boolean) => (isMotionReduced = isReduced);
+void AccessibilityInfo.isReduceMotionEnabled().then(setMotionReduced);
+AccessibilityInfo.addEventListener('reduceMotionChanged', setMotionReduced);
+
 type EntranceProps = { motion: keyof typeof TIMINGS; style?: StyleProp<ViewStyle>; children: ReactNode };
 
 /** Animates its children in once, on mount, unless the system asks for reduced motion. */
 export function Entrance({ motion, style, children }: EntranceProps) {
-  const [progress] = useState(() => new Animated.Value(0));
+  const [progress] = useState(() => new Animated.Value(isMotionReduced ? 1 : 0));
 
   useEffect(() => {
     const animation = Animated.timing(progress, {
@@ -18,9 +33,7 @@ export function Entrance({ motion, style, children }: EntranceProps) {
       toValue: 1,
       useNativeDriver: Platform.OS !== 'web',
     });
-    void AccessibilityInfo.isReduceMotionEnabled().then((isReduced) =>
-      isReduced ? progress.setValue(1) : animation.start(),
-    );
+    if (!isMotionReduced) animation.start();
     return () => animation.stop();
   }, [motion, progress]);
 
@@ -29,5 +42,8 @@ export function Entrance({ motion, style, children }: EntranceProps) {
     motion === 'flip'
       ? [{ perspective: 1200 }, { rotateY: interpolateTo(['-70deg', '0deg']) }]
       : [{ scale: interpolateTo([0.2, 1]) }, { rotate: interpolateTo(['-40deg', '0deg']) }];
-  return <Animated.View style={[style, { transform }]}>{children}</Animated.View>;
+  const takesWholeLine = useWindowLayout().hasLargeText && motion === 'pop';
+  return <Animated.View style={[style, takesWholeLine && styles.wholeLine, { transform }]}>{children}</Animated.View>;
 }
+
+const styles = StyleSheet.create({ wholeLine: { width: '100%' } });

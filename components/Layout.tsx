@@ -1,6 +1,7 @@
 import { StyleSheet, View, type ViewProps } from 'react-native';
 
 import { SPACE } from '../constants/tokens';
+import { useWindowLayout } from './windowLayout';
 
 type LayoutProps = ViewProps & {
   gap?: 'none' | 'xs' | 'sm' | 'md' | 'lg';
@@ -13,12 +14,13 @@ export function Column({ gap = 'md', isFlexible, style, ...viewProps }: LayoutPr
 }
 
 type RowProps = LayoutProps & {
-  /** `spread` pushes the children apart and wraps them when they do not fit. */
+  /** `spread` pushes the children apart and wraps them when they do not fit. `center` wraps under large text. */
   alignment?: 'center' | 'top' | 'wrap' | 'spread';
 };
 
 export function Row({ gap = 'md', alignment = 'center', isFlexible, style, ...viewProps }: RowProps) {
-  return <View style={[styles[alignment], styles[gap], isFlexible && styles.flexible, style]} {...viewProps} />;
+  const fittedAlignment = useWindowLayout().hasLargeText && alignment === 'center' ? 'wrap' : alignment;
+  return <View style={[styles[fittedAlignment], styles[gap], isFlexible && styles.flexible, style]} {...viewProps} />;
 }
 
 const styles = StyleSheet.create({

@@ -8,6 +8,7 @@ import { Glyph } from './Glyph';
 import { IconTile } from './IconTile';
 import { Touchable, type TouchableProps } from './Touchable';
 import { Typography } from './Typography';
+import { useWindowLayout } from './windowLayout';
 
 type ListRowProps = Pick<TouchableProps, 'role' | 'aria-checked' | 'testID'> & {
   title: string;
@@ -22,9 +23,11 @@ type ListRowProps = Pick<TouchableProps, 'role' | 'aria-checked' | 'testID'> & {
 };
 
 export function ListRow({ title, caption, icon, tone, trailing, onPress, children, ...rowProps }: ListRowProps) {
+  const { hasLargeText } = useWindowLayout();
+  const hasChevron = onPress !== undefined && !hasLargeText;
   const content = (
     <>
-      {icon && <IconTile icon={icon} tone={tone} />}
+      {icon && !hasLargeText && <IconTile icon={icon} tone={tone} />}
       <View style={styles.text}>
         <Typography variant="label">{title}</Typography>
         {caption !== undefined && (
@@ -34,7 +37,7 @@ export function ListRow({ title, caption, icon, tone, trailing, onPress, childre
         )}
         {children}
       </View>
-      {trailing ?? (onPress && <Glyph name="chevron-forward" tone="secondary" size={18} />)}
+      {trailing ?? (hasChevron && <Glyph name="chevron-forward" tone="secondary" size={18} />)}
     </>
   );
   if (!onPress) {

@@ -2,13 +2,16 @@ import { View } from 'react-native';
 
 import { RADIUS, SPACE } from '../constants/tokens';
 import { createStyleHook } from '../hooks/usePalette';
+import { planStrings } from '../i18n/coach';
 import { formatWeekdayDate, WEEKDAY_NAMES } from '../i18n/format';
 import type { Day } from '../study/day';
 import { Touchable } from './Touchable';
 import { Typography } from './Typography';
+import { useWindowLayout } from './windowLayout';
 
 /** Seven columns cannot grow with the text, so its scale is capped. */
-const MAX_FONT_SCALE = 1.6;
+const MAX_FONT_SCALE = 2;
+const MAX_WEEK_WIDTH = 420;
 
 type MonthGridProps = {
   weeks: ({ day: Day; date: Date } | null)[][];
@@ -20,8 +23,10 @@ type MonthGridProps = {
 /** A month of days to tap. Days before `today` are disabled. */
 export function MonthGrid({ weeks, today, selectedDay, onSelect }: MonthGridProps) {
   const styles = useStyles();
+  const { hasLargeText } = useWindowLayout();
+  const weekdayLength = hasLargeText ? 1 : 2;
   return (
-    <View style={styles.month}>
+    <View role="radiogroup" aria-label={planStrings.dateHeading} style={styles.month}>
       <View aria-hidden style={styles.week}>
         {WEEKDAY_NAMES.map((name) => (
           <Typography
@@ -32,7 +37,7 @@ export function MonthGrid({ weeks, today, selectedDay, onSelect }: MonthGridProp
             isCentered
             style={styles.cell}
           >
-            {name.slice(0, 2)}
+            {name.slice(0, weekdayLength)}
           </Typography>
         ))}
       </View>
@@ -58,7 +63,7 @@ export function MonthGrid({ weeks, today, selectedDay, onSelect }: MonthGridProp
                 ]}
               >
                 <Typography
-                  variant="label"
+                  variant={hasLargeText ? 'chip' : 'label'}
                   tone={isSelected ? 'onFill' : 'ink'}
                   maxFontSizeMultiplier={MAX_FONT_SCALE}
                   isCentered
@@ -76,7 +81,7 @@ export function MonthGrid({ weeks, today, selectedDay, onSelect }: MonthGridProp
 
 const useStyles = createStyleHook((palette) => ({
   month: { marginHorizontal: -SPACE.md, gap: 2 },
-  week: { flexDirection: 'row' },
+  week: { width: '100%', maxWidth: MAX_WEEK_WIDTH, alignSelf: 'center', flexDirection: 'row' },
   cell: { flex: 1, minWidth: 0, justifyContent: 'center', borderRadius: RADIUS.sm },
   today: { backgroundColor: palette.accentTint },
   selected: { backgroundColor: palette.accentFill },

@@ -8,15 +8,17 @@ import { usePalette } from '../hooks/usePalette';
 import { Glyph } from './Glyph';
 import { Column, Row } from './Layout';
 import { Typography } from './Typography';
+import { useWindowLayout } from './windowLayout';
 
 type NoticeProps = { tone: Tone; icon: GlyphName; title?: string; message: ReactNode; children?: ReactNode };
 
 export function Notice({ tone, icon, title, message, children }: NoticeProps) {
   const backgroundColor = usePalette()[`${tone}Tint`];
+  const { hasLargeText } = useWindowLayout();
   return (
     <View style={[styles.notice, { backgroundColor }]}>
       <Row alignment="top" gap="sm">
-        <Glyph name={icon} tone={tone} size={18} />
+        {!hasLargeText && <Glyph name={icon} tone={tone} size={18} />}
         <Column gap="xs" isFlexible>
           {title !== undefined && (
             <Typography variant="chip" tone={tone}>

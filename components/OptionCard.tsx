@@ -1,10 +1,11 @@
 import { View } from 'react-native';
 
-import { RADIUS, SPACE } from '../constants/tokens';
+import { RADIUS, SIZE, SPACE } from '../constants/tokens';
 import { createStyleHook } from '../hooks/usePalette';
 import { Glyph } from './Glyph';
 import { Touchable, type TouchableProps } from './Touchable';
 import { Typography } from './Typography';
+import { useWindowLayout } from './windowLayout';
 
 export type OptionState = 'idle' | 'selected' | 'correct' | 'wrong';
 
@@ -19,10 +20,11 @@ type OptionCardProps = Pick<TouchableProps, 'onPress' | 'disabled' | 'role' | 'a
 
 export function OptionCard({ text, state, letter, resultLabel, ...touchableProps }: OptionCardProps) {
   const styles = useStyles();
+  const { isPhoneLandscape } = useWindowLayout();
   const tone = state === 'idle' ? 'ink' : 'onFill';
   const hasResult = state === 'correct' || state === 'wrong';
   return (
-    <Touchable style={[styles.option, styles[state]]} {...touchableProps}>
+    <Touchable style={[styles.option, styles[state], isPhoneLandscape && styles.compact]} {...touchableProps}>
       {hasResult && <Glyph name={state === 'correct' ? 'checkmark-circle' : 'close-circle'} tone="onFill" size={26} />}
       {!hasResult && letter !== undefined && (
         <View aria-hidden style={styles.letter}>
@@ -45,7 +47,7 @@ export function OptionCard({ text, state, letter, resultLabel, ...touchableProps
 
 const useStyles = createStyleHook((palette) => ({
   option: {
-    minHeight: 56,
+    minHeight: SIZE.button,
     flexDirection: 'row',
     alignItems: 'center',
     gap: SPACE.md,
@@ -54,6 +56,7 @@ const useStyles = createStyleHook((palette) => ({
     borderRadius: RADIUS.md,
     borderWidth: 1,
   },
+  compact: { minHeight: SIZE.touchTarget, paddingVertical: SPACE.xs },
   idle: { backgroundColor: palette.surface, borderColor: palette.hairline },
   selected: { backgroundColor: palette.accentFill, borderColor: palette.accentFill },
   correct: { backgroundColor: palette.rightFill, borderColor: palette.rightFill },

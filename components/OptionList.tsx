@@ -2,6 +2,7 @@ import { questionStrings } from '../i18n/practice';
 import type { SessionItem } from '../study/session';
 import { Column } from './Layout';
 import { OptionCard, type OptionState } from './OptionCard';
+import { useWindowLayout } from './windowLayout';
 
 type OptionListProps = {
   item: SessionItem;
@@ -23,6 +24,8 @@ function describeResult(
 }
 
 export function OptionList({ item, mode, onChoose }: OptionListProps) {
+  const { isPhoneLandscape } = useWindowLayout();
+
   function getModeProps(optionIndex: number) {
     if (mode === 'open') return { state: 'idle' } as const;
     if (mode === 'revealed') return { ...describeResult(item, optionIndex), disabled: true };
@@ -31,7 +34,11 @@ export function OptionList({ item, mode, onChoose }: OptionListProps) {
   }
 
   return (
-    <Column gap="sm" role={mode === 'exam' ? 'radiogroup' : 'group'} aria-label={questionStrings.options}>
+    <Column
+      gap={isPhoneLandscape ? 'xs' : 'sm'}
+      role={mode === 'exam' ? 'radiogroup' : 'group'}
+      aria-label={questionStrings.options}
+    >
       {item.optionOrder.map((optionIndex, position) => (
         <OptionCard
           key={position}

@@ -1,13 +1,12 @@
 import type { ReactNode, Ref } from 'react';
-import { type LayoutChangeEvent, ScrollView, type Text, useWindowDimensions, View } from 'react-native';
+import { type LayoutChangeEvent, Platform, ScrollView, type Text, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
-import { RADIUS, SIZE, SPACE } from '../constants/tokens';
+import { FOCUS_RING_OFFSET, RADIUS, SIZE, SPACE } from '../constants/tokens';
 import { createStyleHook } from '../hooks/usePalette';
+import { BottomFooter, SideFooter } from './PageFooter';
 import { Typography } from './Typography';
-
-/** Below this window height, as in landscape, the band and footer give up padding to the content. */
-const SHORT_WINDOW_HEIGHT = 480;
+import { useMeasuredWindowLayout, WindowLayoutContext } from './windowLayout';
 
 export type PageFrameProps = {
   title: string;
@@ -17,8 +16,10 @@ export type PageFrameProps = {
   alert?: ReactNode;
   /** Continues the band at full width, in place of the sheet's rounded corners. */
   banner?: { color: string; content: ReactNode };
-  /** Pinned to the bottom, within thumb reach. */
+  /** Pinned within thumb reach: under the content, or beside it on a phone in landscape. */
   footer?: ReactNode;
+  /** Takes the page out of a browser's tab order while the drawer is open over it. */
+  isCovered?: boolean;
   titleRef?: Ref<Text>;
   scrollRef?: Ref<ScrollView>;
   onScrollLayout?: (event: LayoutChangeEvent) => void;
@@ -32,6 +33,7 @@ export function PageFrame({
   alert,
   banner,
   footer,
+  isCovered,
   titleRef,
   scrollRef,
   onScrollLayout,
@@ -39,42 +41,64 @@ export function PageFrame({
 }: PageFrameProps) {
   const styles = useStyles();
   const insets = useSafeAreaInsets();
-  const verticalPadding = useWindowDimensions().height < SHORT_WINDOW_HEIGHT ? SPACE.xs : SPACE.md;
-  const sideInsets = { paddingLeft: insets.left, paddingRight: insets.right };
+  const layout = useMeasuredWindowLayout();
+  const { isPhoneLandscape, hasLargeText } = layout;
+  const hasSideFooter = isPhoneLandscape && Boolean(footer);
+  const hasBottomFooter = !isPhoneLandscape && Boolean(footer);
+  const contentInsets = {
+    paddingLeft: insets.left,
+    paddingRight: hasSideFooter ? 0 : insets.right,
+    paddingBottom: hasBottomFooter ? 0 : insets.bottom,
+  };
+  const contentStyle = [
+    styles.column,
+    styles.content,
+    hasLargeText && styles.largeTextContent,
+    hasSideFooter && styles.contentBesideFooter,
+  ];
 
   return (
-    <View role="main" style={[styles.page, banner && { backgroundColor: banner.color }, { paddingTop: insets.top }]}>
-      <View style={sideInsets}>
-        <View style={[styles.column, styles.band, { paddingVertical: verticalPadding - SPACE.xs }]}>
-          <View style={styles.leading}>{leading}</View>
-          <Typography ref={titleRef} variant="title" tone="onFill" headingLevel={1} isCentered>
-            {title}
-          </Typography>
-          <View style={styles.trailing}>{trailing}</View>
+    <WindowLayoutContext value={layout}>
+      <View
+        role="main"
+        style={[styles.page, banner && { backgroundColor: banner.color }, { paddingTop: insets.top }]}
+        {...(Platform.OS === 'web' && { inert: isCovered })}
+      >
+        <View style={{ paddingLeft: insets.left, paddingRight: insets.right }}>
+          <View style={[styles.band, !isPhoneLandscape && [styles.column, styles.paddedBand]]}>
+            <View style={[styles.leading, !hasLargeText && styles.equalSide]}>{leading}</View>
+            <Typography ref={titleRef} variant="title" tone="onFill" headingLevel={1} isCentered={!hasLargeText}>
+              {title}
+            </Typography>
+            <View style={[styles.trailing, !hasLargeText && styles.equalSide]}>{trailing}</View>
+          </View>
+        </View>
+        <View style={[styles.sheet, !banner && styles.roundedSheet, hasSideFooter && styles.splitSheet]}>
+          {!hasSideFooter && alert}
+          <ScrollView
+            ref={scrollRef}
+            onLayout={onScrollLayout}
+            tabIndex={0}
+            keyboardShouldPersistTaps="handled"
+            automaticallyAdjustKeyboardInsets
+            style={styles.scroll}
+            contentContainerStyle={styles.scrollContent}
+          >
+            {banner?.content}
+            <View style={[styles.scrollContent, contentInsets]}>
+              <View style={contentStyle}>{children}</View>
+            </View>
+          </ScrollView>
+          {hasBottomFooter && <BottomFooter>{footer}</BottomFooter>}
+          {hasSideFooter && (
+            <SideFooter>
+              {alert}
+              {footer}
+            </SideFooter>
+          )}
         </View>
       </View>
-      <View style={[styles.sheet, !banner && styles.roundedSheet]}>
-        {alert}
-        <ScrollView
-          ref={scrollRef}
-          onLayout={onScrollLayout}
-          tabIndex={0}
-          keyboardShouldPersistTaps="handled"
-          automaticallyAdjustKeyboardInsets
-          contentContainerStyle={styles.scrollContent}
-        >
-          {banner?.content}
-          <View style={[styles.scrollContent, sideInsets, !footer && { paddingBottom: insets.bottom }]}>
-            <View style={[styles.column, styles.content]}>{children}</View>
-          </View>
-        </ScrollView>
-        {footer && (
-          <View style={[styles.footerBar, sideInsets, { paddingBottom: insets.bottom }]}>
-            <View style={[styles.column, styles.footer, { paddingVertical: verticalPadding }]}>{footer}</View>
-          </View>
-        )}
-      </View>
-    </View>
+    </WindowLayoutContext>
   );
 }
 
@@ -82,12 +106,16 @@ const useStyles = createStyleHook((palette) => ({
   page: { flex: 1, backgroundColor: palette.band },
   column: { width: '100%', maxWidth: SIZE.column, alignSelf: 'center' },
   band: { flexDirection: 'row', alignItems: 'center', paddingHorizontal: SPACE.sm },
-  leading: { flex: 1, minWidth: SIZE.touchTarget, minHeight: SIZE.touchTarget, alignItems: 'flex-start' },
-  trailing: { flex: 1, minWidth: SIZE.touchTarget, alignItems: 'flex-end' },
+  paddedBand: { paddingVertical: SPACE.sm },
+  leading: { minWidth: SIZE.touchTarget, minHeight: SIZE.touchTarget, alignItems: 'flex-start' },
+  trailing: { flexGrow: 1, alignItems: 'flex-end' },
+  equalSide: { flexGrow: 1, flexBasis: 0, minWidth: SIZE.touchTarget },
   sheet: { flex: 1, backgroundColor: palette.sheet },
   roundedSheet: { borderTopLeftRadius: RADIUS.sheet, borderTopRightRadius: RADIUS.sheet, overflow: 'hidden' },
+  splitSheet: { flexDirection: 'row' },
+  scroll: { flex: 1, outlineOffset: -FOCUS_RING_OFFSET },
   scrollContent: { flexGrow: 1 },
-  content: { flexGrow: 1, padding: SPACE.gutter, gap: SPACE.md },
-  footerBar: { borderTopWidth: 1, borderColor: palette.hairline },
-  footer: { paddingHorizontal: SPACE.gutter, gap: SPACE.sm },
+  content: { flexGrow: 1, paddingHorizontal: SPACE.gutter, paddingVertical: SPACE.gutter, gap: SPACE.md },
+  largeTextContent: { paddingHorizontal: SPACE.md },
+  contentBesideFooter: { paddingRight: SPACE.md, paddingVertical: SPACE.md, gap: SPACE.sm },
 }));

@@ -2,12 +2,12 @@ import type { GlyphName } from '../constants/iconNames';
 import { RADIUS, SIZE, SPACE } from '../constants/tokens';
 import { createStyleHook } from '../hooks/usePalette';
 import { Glyph } from './Glyph';
-import { Touchable } from './Touchable';
+import { Touchable, type TouchableProps } from './Touchable';
 import { Typography } from './Typography';
 
 const LABEL_TONES = { filled: 'onFill', outlined: 'accent', destructive: 'onFill', disabled: 'secondary' } as const;
 
-type PillButtonProps = {
+type PillButtonProps = Pick<TouchableProps, 'ref'> & {
   label: string;
   onPress: () => void;
   variant?: 'filled' | 'outlined' | 'destructive';
@@ -28,17 +28,19 @@ export function PillButton({
   isDisabled,
   isFlexible,
   testID,
+  ref,
 }: PillButtonProps) {
   const styles = useStyles();
   const appearance = isDisabled ? 'disabled' : variant;
   const tone = LABEL_TONES[appearance];
   return (
     <Touchable
+      ref={ref}
       onPress={onPress}
       disabled={isDisabled}
       aria-label={label}
       testID={testID}
-      style={[styles.pill, styles[appearance], isFlexible && styles.flexible]}
+      style={[styles.pill, styles[appearance], isFlexible ? styles.flexible : styles.centered]}
     >
       {leadingIcon && <Glyph name={leadingIcon} tone={tone} size={18} />}
       <Typography variant="stem" tone={tone} isCentered>
@@ -60,6 +62,7 @@ const useStyles = createStyleHook((palette) => ({
     justifyContent: 'center',
     gap: SPACE.sm,
   },
+  centered: { width: '100%', maxWidth: SIZE.maxButtonWidth, alignSelf: 'center' },
   flexible: { flexGrow: 1, minWidth: '42%', maxWidth: '100%' },
   filled: { backgroundColor: palette.accentFill },
   outlined: { backgroundColor: palette.surface, borderWidth: 1, borderColor: palette.hairline },

@@ -9,11 +9,17 @@ import { Row } from './Layout';
 import { LegendItem } from './LegendItem';
 import { Touchable } from './Touchable';
 import { Typography } from './Typography';
+import { useFontScale } from './useFontScale';
+
+/** Two digits and their margin at a font scale of 1. */
+const NUMBER_WIDTH = 32;
 
 type QuestionGridProps = { exam: ExamSession; onSelect: (index: number) => void };
 
 export function QuestionGrid({ exam, onSelect }: QuestionGridProps) {
   const styles = useStyles();
+  const cellSize = Math.max(SIZE.navigatorCell, NUMBER_WIDTH * useFontScale());
+  const cellStyle = [styles.cell, styles.unanswered, { width: cellSize, height: cellSize }];
   return (
     <>
       <Row alignment="wrap" gap="sm">
@@ -37,7 +43,7 @@ export function QuestionGrid({ exam, onSelect }: QuestionGridProps) {
               key={index}
               aria-label={examStrings.cell(index + 1, isAnswered, isFlagged, isCurrent)}
               onPress={() => onSelect(index)}
-              style={[styles.cell, styles.unanswered, isAnswered && styles.answered, isCurrent && styles.current]}
+              style={[cellStyle, isAnswered && styles.answered, isCurrent && styles.current]}
             >
               <Typography variant="label" tone={isAnswered ? 'onFill' : 'ink'}>
                 {index + 1}
@@ -57,8 +63,6 @@ export function QuestionGrid({ exam, onSelect }: QuestionGridProps) {
 
 const useStyles = createStyleHook((palette) => ({
   cell: {
-    minWidth: SIZE.navigatorCell,
-    minHeight: SIZE.navigatorCell,
     alignItems: 'center',
     justifyContent: 'center',
     borderRadius: RADIUS.sm,

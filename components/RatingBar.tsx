@@ -8,6 +8,7 @@ import type { CardRating } from '../study/learner';
 import { Row } from './Layout';
 import { Touchable } from './Touchable';
 import { Typography } from './Typography';
+import { useWindowLayout } from './windowLayout';
 
 const RATING_TONES: Record<CardRating, Tone> = { again: 'wrong', hard: 'amber', good: 'accent', easy: 'right' };
 
@@ -18,6 +19,8 @@ type RatingBarProps = {
 
 export function RatingBar({ intervals, onRate }: RatingBarProps) {
   const palette = usePalette();
+  const { isPhoneLandscape, hasLargeText } = useWindowLayout();
+  const widthStyle = isPhoneLandscape || hasLargeText ? styles.halfWidth : styles.quarterWidth;
   return (
     <Row role="group" aria-label={cardStrings.ratingPrompt} alignment="wrap" gap="sm">
       {intervals.map(({ rating, intervalDays }) => {
@@ -27,12 +30,12 @@ export function RatingBar({ intervals, onRate }: RatingBarProps) {
             key={rating}
             testID={`rate-${rating}`}
             onPress={() => onRate(rating)}
-            style={[styles.rating, { backgroundColor: palette[`${tone}Tint`], borderColor: palette[tone] }]}
+            style={[styles.rating, widthStyle, { backgroundColor: palette[`${tone}Tint`], borderColor: palette[tone] }]}
           >
             <Typography variant="label" tone={tone}>
               {cardStrings.ratings[rating]}
             </Typography>
-            <Typography variant="caption" tone={tone}>
+            <Typography variant="caption" tone={tone} isCentered>
               {cardStrings.interval(intervalDays)}
             </Typography>
           </Touchable>
@@ -45,7 +48,6 @@ export function RatingBar({ intervals, onRate }: RatingBarProps) {
 const styles = StyleSheet.create({
   rating: {
     flexGrow: 1,
-    minWidth: '22%',
     minHeight: SIZE.button,
     alignItems: 'center',
     justifyContent: 'center',
@@ -53,4 +55,6 @@ const styles = StyleSheet.create({
     borderRadius: RADIUS.md,
     borderWidth: 1,
   },
+  quarterWidth: { minWidth: '22%' },
+  halfWidth: { width: '45%' },
 });

@@ -1,14 +1,16 @@
 import { View } from 'react-native';
 
-import { SPACE } from '../constants/tokens';
+import { RADIUS, SPACE } from '../constants/tokens';
 import { createStyleHook } from '../hooks/usePalette';
 import { failureStrings } from '../i18n/failure';
 import { Typography } from './Typography';
+import { useWindowLayout } from './windowLayout';
 
 export function SaveWarning() {
   const styles = useStyles();
+  const { isPhoneLandscape } = useWindowLayout();
   return (
-    <View role="alert" aria-live="polite" style={styles.warning}>
+    <View role="alert" aria-live="polite" style={[styles.warning, isPhoneLandscape && styles.rounded]}>
       <Typography variant="caption" tone="amber" isCentered>
         {failureStrings.notSaving}
       </Typography>
@@ -18,4 +20,5 @@ export function SaveWarning() {
 
 const useStyles = createStyleHook((palette) => ({
   warning: { paddingHorizontal: SPACE.xl, paddingVertical: SPACE.sm, backgroundColor: palette.amberTint },
+  rounded: { paddingHorizontal: SPACE.sm, borderRadius: RADIUS.md },
 }));

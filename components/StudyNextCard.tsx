@@ -6,11 +6,13 @@ import { homeStrings } from '../i18n/home';
 import { TouchableCard } from './Card';
 import { Glyph } from './Glyph';
 import { Typography } from './Typography';
+import { useWindowLayout } from './windowLayout';
 
 type StudyNextCardProps = { title: string; reason: string; onPress: () => void };
 
 export function StudyNextCard({ title, reason, onPress }: StudyNextCardProps) {
   const styles = useStyles();
+  const { hasLargeText } = useWindowLayout();
   return (
     <TouchableCard onPress={onPress} testID="study-next" style={styles.card}>
       <View style={styles.text}>
@@ -24,9 +26,11 @@ export function StudyNextCard({ title, reason, onPress }: StudyNextCardProps) {
           {reason}
         </Typography>
       </View>
-      <View style={styles.arrow}>
-        <Glyph name="arrow-forward" tone="onFill" size={22} />
-      </View>
+      {!hasLargeText && (
+        <View style={styles.arrow}>
+          <Glyph name="arrow-forward" tone="onFill" size={22} />
+        </View>
+      )}
     </TouchableCard>
   );
 }

@@ -3,6 +3,7 @@ import { TextInput, type TextInputProps, View } from 'react-native';
 
 import { FONT_FAMILY, RADIUS, SPACE } from '../constants/tokens';
 import { createStyleHook, usePalette } from '../hooks/usePalette';
+import { useWindowLayout } from './windowLayout';
 
 type TextFieldProps = Omit<TextInputProps, 'style' | 'onFocus' | 'onBlur'> & {
   label: string;
@@ -10,9 +11,11 @@ type TextFieldProps = Omit<TextInputProps, 'style' | 'onFocus' | 'onBlur'> & {
   trailing?: ReactNode;
 };
 
-export function TextField({ label, leading, trailing, ...inputProps }: TextFieldProps) {
+export function TextField({ label, leading, trailing, placeholder, ...inputProps }: TextFieldProps) {
   const styles = useStyles();
   const [isFocused, setIsFocused] = useState(false);
+  // A placeholder cannot wrap, so under large text the shorter label replaces it.
+  const fittedPlaceholder = useWindowLayout().hasLargeText && placeholder ? label : placeholder;
   return (
     <View style={[styles.field, isFocused && styles.focused]}>
       {leading}
@@ -20,6 +23,7 @@ export function TextField({ label, leading, trailing, ...inputProps }: TextField
         aria-label={label}
         autoCorrect={false}
         autoComplete="off"
+        placeholder={fittedPlaceholder}
         placeholderTextColor={usePalette().secondary}
         onFocus={() => setIsFocused(true)}
         onBlur={() => setIsFocused(false)}

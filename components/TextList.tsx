@@ -5,11 +5,13 @@ import { RADIUS, SPACE } from '../constants/tokens';
 import { createStyleHook } from '../hooks/usePalette';
 import { Column, Row } from './Layout';
 import { Typography } from './Typography';
+import { useWindowLayout } from './windowLayout';
 
 export function BulletItem({ children }: { children: ReactNode }) {
   const styles = useStyles();
+  const { hasLargeText } = useWindowLayout();
   return (
-    <Row alignment="top" gap="sm">
+    <Row alignment="top" gap={hasLargeText ? 'xs' : 'sm'}>
       <Typography variant="stem" tone="accent" aria-hidden style={styles.bullet}>
         •
       </Typography>

@@ -9,7 +9,7 @@ import {
   type ViewStyle,
 } from 'react-native';
 
-import { SIZE } from '../constants/tokens';
+import { FOCUS_RING_OFFSET, SIZE } from '../constants/tokens';
 
 export type TouchableProps = Omit<PressableProps, 'style' | 'onPress'> & {
   onPress: () => void;
@@ -42,6 +42,6 @@ export function Touchable({ role = 'button', onPress, style, ...pressableProps }
 }
 
 const styles = StyleSheet.create({
-  target: { minHeight: SIZE.touchTarget, minWidth: SIZE.touchTarget },
+  target: { minHeight: SIZE.touchTarget, minWidth: SIZE.touchTarget, outlineOffset: FOCUS_RING_OFFSET },
   pressed: { opacity: 0.7 },
 });

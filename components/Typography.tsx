@@ -4,6 +4,10 @@ import { StyleSheet, Text, type TextProps } from 'react-native';
 import type { Tone } from '../constants/palette';
 import { TEXT_VARIANTS, type TextVariant } from '../constants/tokens';
 import { createStyleHook } from '../hooks/usePalette';
+import { useWindowLayout } from './windowLayout';
+
+/** Under large text the biggest headings grow less than body text, as Android's do, so that a word fits a line. */
+const LARGE_TEXT_VARIANTS: Partial<Record<TextVariant, TextVariant>> = { heading: 'section', title: 'section' };
 
 export type TextTone = Tone | 'ink' | 'onFill';
 
@@ -24,11 +28,12 @@ export function Typography({
   ...textProps
 }: TypographyProps) {
   const styles = useStyles();
+  const fittedVariant = useWindowLayout().hasLargeText ? (LARGE_TEXT_VARIANTS[variant] ?? variant) : variant;
   return (
     <Text
       role={headingLevel && 'heading'}
       aria-level={headingLevel}
-      style={[styles.base, variantStyles[variant], styles[tone], isCentered && styles.centered, style]}
+      style={[styles.base, variantStyles[fittedVariant], styles[tone], isCentered && styles.centered, style]}
       {...textProps}
     />
   );
@@ -37,7 +42,8 @@ export function Typography({
 const variantStyles = StyleSheet.create(TEXT_VARIANTS);
 
 const useStyles = createStyleHook((palette) => ({
-  base: { flexShrink: 1 },
+  // Yoga has no automatic minimum width. Removing the browser's makes text wrap alike on every platform.
+  base: { flexShrink: 1, minWidth: 0 },
   ink: { color: palette.ink },
   secondary: { color: palette.secondary },
   accent: { color: palette.accent },

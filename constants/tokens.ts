@@ -2,7 +2,17 @@ export const SPACE = { xs: 4, sm: 8, md: 12, lg: 16, gutter: 20, xl: 24, xxl: 32
 
 export const RADIUS = { sm: 12, md: 16, card: 20, sheet: 32, pill: 999 } as const;
 
-export const SIZE = { touchTarget: 44, button: 56, navigatorCell: 46, column: 800, dialog: 440 } as const;
+export const SIZE = {
+  touchTarget: 44,
+  button: 56,
+  maxButtonWidth: 400,
+  navigatorCell: 46,
+  column: 720,
+  dialog: 440,
+} as const;
+
+/** The gap that sets a browser's focus ring apart from the control's own fill. */
+export const FOCUS_RING_OFFSET = 2;
 
 export const FONT_FAMILY = {
   medium: 'PlusJakartaSans-Medium',
@@ -11,7 +21,7 @@ export const FONT_FAMILY = {
 } as const;
 
 export const TEXT_VARIANTS = {
-  display: { fontFamily: FONT_FAMILY.extraBold, fontSize: 36, lineHeight: 44 },
+  display: { fontFamily: FONT_FAMILY.extraBold, fontSize: 32, lineHeight: 40 },
   heading: { fontFamily: FONT_FAMILY.extraBold, fontSize: 24, lineHeight: 31 },
   title: { fontFamily: FONT_FAMILY.extraBold, fontSize: 20, lineHeight: 27 },
   section: { fontFamily: FONT_FAMILY.extraBold, fontSize: 18, lineHeight: 24 },

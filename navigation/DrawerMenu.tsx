@@ -8,12 +8,16 @@ import { Column, Row } from '../components/Layout';
 import { Logo } from '../components/Logo';
 import { Touchable } from '../components/Touchable';
 import { Typography } from '../components/Typography';
+import { useFontScale } from '../components/useFontScale';
 import type { GlyphName } from '../constants/iconNames';
 import { RADIUS, SPACE } from '../constants/tokens';
 import { createStyleHook } from '../hooks/usePalette';
 import { commonStrings } from '../i18n/common';
 import { moveFocus } from '../utils/moveFocus';
 import type { DrawerRoutes } from './routes';
+
+/** Above this font scale the app's name needs the drawer's whole width. */
+const MAX_LOGO_FONT_SCALE = 1.7;
 
 const ENTRY_ICONS: Record<keyof DrawerRoutes, GlyphName> = {
   Home: 'home-outline',
@@ -29,6 +33,7 @@ export function DrawerMenu({ state, navigation }: DrawerContentComponentProps) {
   const styles = useStyles();
   const insets = useSafeAreaInsets();
   const isOpen = useDrawerStatus() === 'open';
+  const hasLogo = useFontScale() <= MAX_LOGO_FONT_SCALE;
   const currentEntryRef = useRef<View>(null);
 
   useEffect(() => {
@@ -44,7 +49,7 @@ export function DrawerMenu({ state, navigation }: DrawerContentComponentProps) {
   return (
     <ScrollView role="navigation" aria-label={commonStrings.menu} aria-hidden={!isOpen} tabIndex={-1} bounces={false}>
       <Row style={[styles.brand, { paddingTop: insets.top + SPACE.xl, paddingLeft: insets.left + SPACE.gutter }]}>
-        <Logo size={52} />
+        {hasLogo && <Logo size={52} />}
         <Column gap="none" isFlexible>
           <Typography variant="title" tone="onFill">
             {commonStrings.appName}

@@ -10,3 +10,8 @@ export function moveFocus(target: View | Text | null): void {
   }
   target.focus({ preventScroll: true });
 }
+
+/** Moves focus to `target` only if the focused control has been disabled or removed. */
+export function recoverFocus(target: View | Text | null): void {
+  if (document.activeElement?.matches('body, :disabled')) moveFocus(target);
+}
