@@ -1,8 +1,9 @@
-import { useMemo, useState } from 'react';
+import { useMemo } from 'react';
 import { Text } from 'react-native';
 
 import { Dialog } from '../../components/Dialog';
 import { Typography, type TypographyProps } from '../../components/Typography';
+import { useDialogState } from '../../hooks/useDialogState';
 import { useTermLinker } from '../../hooks/useLessons';
 import { createStyleHook } from '../../hooks/usePalette';
 import type { Term } from '../../study/lessons';
@@ -20,7 +21,7 @@ export function LinkedText({ text, hidesDiagrams, onTermOpen, ...typographyProps
   const styles = useStyles();
   const linkTerms = useTermLinker();
   const segments = useMemo(() => linkTerms(text), [linkTerms, text]);
-  const [openTerm, setOpenTerm] = useState<Term | null>(null);
+  const [openTerm, setOpenTerm] = useDialogState<Term | null>(null);
 
   function openDefinition(term: Term): void {
     setOpenTerm(term);
@@ -29,7 +30,8 @@ export function LinkedText({ text, hidesDiagrams, onTermOpen, ...typographyProps
 
   return (
     <>
-      <Typography {...typographyProps}>
+      {/* A browser's translator detaches the text nodes, and updating them throws. `key` replaces their parent. */}
+      <Typography key={text} {...typographyProps}>
         {segments.map(({ text: segmentText, term }) =>
           term ? (
             <Text key={term.id} role="button" onPress={() => openDefinition(term)} style={styles.term}>

@@ -10,6 +10,7 @@ import { SectionTitle } from '../../components/SectionTitle';
 import { Typography } from '../../components/Typography';
 import { useDispatch } from '../../hooks/useAppContext';
 import { type BackupResult, useBackup } from '../../hooks/useBackup';
+import { useDialogState } from '../../hooks/useDialogState';
 import { commonStrings } from '../../i18n/common';
 import { backupStrings, settingsStrings } from '../../i18n/settings';
 import type { Learner } from '../../study/learner';
@@ -24,8 +25,8 @@ type Outcome = { message: string; isFailure?: boolean };
 export function ProgressSettings() {
   const dispatch = useDispatch();
   const { saveBackup, pickBackup } = useBackup();
-  const [picked, setPicked] = useState<BackupResult | null>(null);
-  const [isConfirmingReset, setIsConfirmingReset] = useState(false);
+  const [picked, setPicked] = useDialogState<BackupResult | null>(null);
+  const [isConfirmingReset, setIsConfirmingReset] = useDialogState(false);
   const [outcome, setOutcome] = useState<Outcome | null>(null);
 
   const closeRestore = () => setPicked(null);
