@@ -135,7 +135,7 @@ export function estimateReadiness(attempts: AttemptsByQuestion, bank: Bank, test
   const confirmedScore = getExpectedScore(examPool, getCorrectionCredit(examPool));
   const margin = getMarginOfError(topics);
   const scoreRange = {
-    low: Math.round(100 * Math.min(confirmedScore, score - margin)),
+    low: Math.round(100 * (confirmedScore - margin)),
     high: Math.min(MAX_RANGE_PERCENT, Math.round(100 * (score + margin))),
   };
   const level = getLevel(topics, confirmedScore, scoreRange);

@@ -11,7 +11,9 @@ import {
 import type { AttemptsByQuestion, StudyNextReason } from './learner';
 import { DEFAULT_SET_SIZE } from './practice';
 
-const REGULATION_ONLY_WEIGHT = 0.2;
+/** Keeps rechecks from displacing the last unseen questions of a strong topic indefinitely. */
+const MIN_UNSEEN_UNKNOWN_PROBABILITY = 0.4;
+const REGULATION_ONLY_WEIGHT = 0.25;
 /** Upper bound on the weight of a question seen within EVIDENCE_GAP_MS, whose answer would not be evidence. */
 const MAX_RECENT_WEIGHT = 0.1;
 /** Applied once for each higher-ranked question of the same topic, which spreads a set across topics. */
@@ -25,7 +27,7 @@ type RankedQuestion = { estimate: QuestionEstimate; priority: number };
 
 /** Returns the probability that the fact is unknown now, after the explanation that followed its latest answer. */
 function getUnknownProbability({ status, knownProbability }: QuestionEstimate): number {
-  if (status === 'unseen') return 1 - knownProbability;
+  if (status === 'unseen') return Math.max(MIN_UNSEEN_UNKNOWN_PROBABILITY, 1 - knownProbability);
   // `knownProbability` omits a miss that was not evidence.
   return (status === 'missed' ? 1 : 1 - knownProbability) * (1 - LEARNING_PROBABILITY);
 }

@@ -1,4 +1,4 @@
-import fc from 'fast-check';
+import * as fc from 'fast-check';
 
 import { getLatestAttempt } from '../../../study/attempts';
 import { getQuestion, TEST_IDS } from '../../../study/bank';

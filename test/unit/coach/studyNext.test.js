@@ -92,6 +92,11 @@ describe('ranking', () => {
     expect(questionIds.slice(0, 2)).toEqual(listIds(missed));
   });
 
+  test('a strong learner gets unseen regulation-only questions before rechecks', () => {
+    const attempts = recordRounds({ questions: listQuestions('GK').filter(({ inExamPool }) => inExamPool) });
+    expect(selectSet(attempts, 7 * HOURS_PER_DAY, ['GK']).reason.unseenCount).toBe(10);
+  });
+
   test('the weakest test supplies the most questions', () => {
     const missed = TEST_IDS.flatMap((testId) => sampleEvenly(listQuestions(testId), testId === 'CV' ? 30 : 15));
     expect(selectSet(recordRounds({ questions: bank.questions, missed }), 5, TEST_IDS).reason.testId).toBe('CV');
