@@ -6,7 +6,7 @@ import { getStorageKey } from '../../../stores/storageFormat';
 import { NEW_CARDS_PER_DAY } from '../../../study/deck';
 import { writeBrowserEntries } from '../../support/browserStorage';
 import { createAcknowledgedLearner } from './AppDriver';
-import { createCardReviewer, createExamTaker, createMidCourseLearner, createShortSetLearner } from './catalogLearners';
+import { createCardReviewer, createExamPasser, createMidCourseLearner, createShortSetLearner } from './catalogLearners';
 import { installStorageFaults, setStorageFaults } from './storageFaults';
 
 const DRILL = lessonContent.drills.find(({ id }) => id === 'uncoupling');
@@ -33,8 +33,10 @@ const restoreFile = (createText) => async (app) => {
   await chooser.setFiles({ name: 'copy.json', mimeType: 'application/json', buffer: Buffer.from(createText()) });
 };
 const openWithRoute = (path, chunkName, handleRoute) => async (app) => {
-  await app.page.route(`**/${chunkName}-*.js`, handleRoute, { times: 1 });
-  await app.page.goto(path, { waitUntil: 'commit' });
+  const chunkUrl = `**/${chunkName}-*.js`;
+  await removeRoutes(app);
+  await app.page.route(chunkUrl, handleRoute);
+  await Promise.all([app.page.waitForRequest(chunkUrl), app.page.goto(path, { waitUntil: 'commit' })]);
 };
 
 const goBack = tapButton(/^Back$/);
@@ -76,6 +78,7 @@ async function removeKeyNumbers(route) {
   await route.fulfill({ contentType: 'text/javascript', body: script.replaceAll('keyNumbers', 'removed') });
 }
 
+const removeRoutes = (app) => app.page.unrouteAll();
 const holdRequest = () => {};
 const abortRequest = (route) => route.abort();
 const corruptProfile = (app) => writeBrowserEntries(app.page, app.baseUrl, { [getStorageKey('profile')]: '{' });
@@ -120,7 +123,7 @@ const FAULT_FREE_ROWS = {
     ['exam navigator', 'Unanswered', tapButton(/^Questions$/)],
     ['submit dialog', 'Submit your exam?', tapButton('Question 50,'), tapButton('Finish')],
     ['result, not yet', 'By topic', tapTestId('confirm')],
-    ['result, pass with a new badge', 'By topic', openApp(() => createExamTaker(20)), tapButton(/Pass 100%/)],
+    ['result, pass with a new badge', 'By topic', openApp(createExamPasser), tapButton(/Pass 100%/)],
   ],
   'mid-course': [
     ['Home, mid-course', 'Last exam', openApp(createMidCourseLearner)],
@@ -172,9 +175,9 @@ const FAULT_ROWS = {
   failures: [
     ['save warning', 'not being saved', openWithFailingWrites, tapTestId('continue-practice'), chooseAnswer(true)],
     ['crashed screen', 'Something went wrong', openWithRoute('/guide/numbers', 'lessonContent', removeKeyNumbers)],
-    ['loading', 'Loading', openWithRoute('/', 'bankContent', holdRequest)],
+    ['loading', 'Loading', openWithRoute('/guide', 'lessonContent', holdRequest)],
     ['content failure', 'could not be loaded', openWithRoute('/', 'bankContent', abortRequest)],
-    ['progress failure', 'progress is damaged', corruptProfile, openPath('/')],
+    ['progress failure', 'progress is damaged', removeRoutes, corruptProfile, openPath('/')],
     ['start over dialog', 'Reset all progress?', tapTestId('reset')],
   ],
 };
