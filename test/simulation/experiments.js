@@ -14,7 +14,7 @@ import { MAX_DAY_COUNT, recordScoreRanges, studyUntilAllSeen, studyUntilGoal, st
 
 const STUDY_DAY_COUNT = 12;
 
-/** A population overrides trait ranges. With no `learningRate` the true score is fixed, but wording is still recalled. */
+/** A population overrides trait ranges. A `learningRate` of 0 fixes the true score, but wording is still recalled. */
 const FIXED_SPREAD = { trueScore: [0.6, 0.99], learningRate: [0, 0] };
 const FIXED_AT_75 = { trueScore: [0.75, 0.75], learningRate: [0, 0] };
 const FIXED_AT_95 = { trueScore: [0.95, 0.95], learningRate: [0, 0] };
