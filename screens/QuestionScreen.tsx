@@ -15,7 +15,7 @@ import { commonStrings } from '../i18n/common';
 import { questionStrings } from '../i18n/practice';
 import { getScopeName } from '../study/bank';
 import type { PracticeSet } from '../study/learner';
-import { advanceSet, answerQuestion } from '../study/practice';
+import { advanceSet, answerQuestion, markQuestionAssisted } from '../study/practice';
 import { requireSessionItem } from '../study/session';
 import { BookmarkButton } from './parts/BookmarkButton';
 import { describeExplanation, getVerdict } from './parts/describeAnswer';
@@ -29,7 +29,6 @@ export function QuestionScreen({ set }: { set: PracticeSet }) {
   const dispatch = useDispatch();
   const { haptics } = useServices();
   const [lookBackCount, setLookBackCount] = useState(0);
-  const [assistedQuestionId, setAssistedQuestionId] = useState<string | null>(null);
 
   const item = requireSessionItem(set, bank, set.currentIndex - lookBackCount);
   const { question, index } = item;
@@ -40,7 +39,7 @@ export function QuestionScreen({ set }: { set: PracticeSet }) {
 
   function chooseOption(optionIndex: number): void {
     if (isTapGuarded()) return;
-    const { settings } = dispatch(answerQuestion, question.id, optionIndex, assistedQuestionId === question.id);
+    const { settings } = dispatch(answerQuestion, question.id, optionIndex);
     readAloud.stop();
     if (!settings.sound) return;
     const isCorrect = optionIndex === question.correctIndex;
@@ -91,7 +90,7 @@ export function QuestionScreen({ set }: { set: PracticeSet }) {
           variant="stem"
           text={question.stem}
           hidesDiagrams={!isAnswered}
-          onTermOpen={isAnswered ? undefined : () => setAssistedQuestionId(question.id)}
+          onTermOpen={isAnswered ? undefined : () => dispatch(markQuestionAssisted, question.id)}
           testID="stem"
         />
       </StemCard>

@@ -44,7 +44,7 @@ function wasAnswerShownRecently(learner: Learner, questionId: string, now: Date)
 export type ChosenAnswer = {
   question: Question;
   chosenIndex: number;
-  /** True when the learner opened a definition first, which may have stated the answer. */
+  /** True when the learner may have seen the answer first. */
   wasAssisted?: boolean;
 };
 

@@ -28,7 +28,7 @@ const attemptSchema = v.object({
   context: v.picklist(['practice', 'exam']),
   sessionId: v.string(),
   answeredAt: timestampSchema,
-  /** True when the answer had not been shown in the preceding hours. Readiness uses only these. */
+  /** True when the answer had not been shown in the preceding hours. Only these can raise readiness. */
   isEvidence: v.boolean(),
 });
 
@@ -67,6 +67,8 @@ const practiceSetSchema = v.pipe(
     topicId: v.nullable(v.string()),
     filter: v.picklist(QUESTION_FILTERS),
     studyNextReason: v.nullable(studyNextReasonSchema),
+    /** Questions whose answer the learner may have seen first, in a definition or a search result. */
+    assistedQuestionIds: v.array(v.string()),
     status: v.picklist(['active', 'done']),
     xpEarned: countSchema,
     finishedAt: v.nullable(timestampSchema),

@@ -19,6 +19,7 @@ export type SetRequest = {
   topicId?: string;
   filter?: QuestionFilter;
   studyNextReason?: StudyNextReason;
+  assistedQuestionIds?: string[];
 };
 
 export function findActiveSet(learner: Learner): PracticeSet | undefined {
@@ -47,11 +48,19 @@ export function startSet(learner: Learner, context: RuleContext, request: SetReq
     topicId: request.topicId ?? null,
     filter: request.filter ?? 'all',
     studyNextReason: request.studyNextReason ?? null,
+    assistedQuestionIds: request.assistedQuestionIds ?? [],
     status: 'active',
     xpEarned: 0,
     finishedAt: null,
   };
   return { ...learner, practiceSets: keepNewestSessions([...finishedSets, set], RETAINED_SET_COUNT) };
+}
+
+/** Records that the learner looked something up for the current question, so that its answer is not evidence. */
+export function markQuestionAssisted(learner: Learner, _context: RuleContext, questionId: string): Learner {
+  const set = findSetAtQuestion(learner, questionId);
+  if (!set || set.assistedQuestionIds.includes(questionId)) return learner;
+  return saveSet(learner, { ...set, assistedQuestionIds: [...set.assistedQuestionIds, questionId] });
 }
 
 /** Locks the answer to the current question. `chosenIndex` is the bank's option index. */
@@ -60,7 +69,6 @@ export function answerQuestion(
   context: RuleContext,
   questionId: string,
   chosenIndex: number,
-  wasAssisted = false,
 ): Learner {
   const set = findSetAtQuestion(learner, questionId);
   if (!set || set.answers[set.currentIndex] !== null) return learner;
@@ -69,7 +77,7 @@ export function answerQuestion(
 
   const today = toDay(context.now);
   const xp = chosenIndex === question.correctIndex ? XP_REWARDS.correctAnswer : XP_REWARDS.wrongAnswer;
-  const answer = { question, chosenIndex, wasAssisted };
+  const answer = { question, chosenIndex, wasAssisted: set.assistedQuestionIds.includes(questionId) };
   let next = recordAttempts(learner, context, { context: 'practice', sessionId: set.id }, [answer]);
   next = markDayActive(next, today);
   next = addDayCounts(next, today, { questionsAnswered: 1, practiceAnswered: 1, xp });

@@ -1,11 +1,11 @@
-import { memo } from 'react';
+import { memo, useRef } from 'react';
 
 import { ListCard } from '../../components/Card';
 import { EmptyNotice } from '../../components/EmptyNotice';
 import { ListRow } from '../../components/ListRow';
+import { LiveText } from '../../components/LiveText';
 import { PagedList } from '../../components/PagedList';
 import { PillButton } from '../../components/PillButton';
-import { Typography } from '../../components/Typography';
 import type { GlyphName } from '../../constants/iconNames';
 import { useAppNavigation } from '../../hooks/useAppNavigation';
 import { searchStrings } from '../../i18n/learn';
@@ -25,6 +25,7 @@ type SearchResultsProps = { query: string; search: TextSearch<StudyDocument> };
 export const SearchResults = memo(function SearchResults({ query, search }: SearchResultsProps) {
   const navigation = useAppNavigation();
   const { launchSet, replaceDialog } = useSetLauncher();
+  const openedQuestionIds = useRef(new Set<string>());
 
   if (query.length > MAX_QUERY_LENGTH) {
     return (
@@ -46,6 +47,7 @@ export const SearchResults = memo(function SearchResults({ query, search }: Sear
       case 'primer':
         return navigation.navigate('Primer', { topicId: itemId });
       case 'question':
+        openedQuestionIds.current.add(itemId);
         return navigation.navigate('Explanation', { questionId: itemId });
       case 'card':
         return navigation.navigate('CardBrowse', { source: itemId });
@@ -55,13 +57,15 @@ export const SearchResults = memo(function SearchResults({ query, search }: Sear
   const questionIds = results.filter((result) => result.kind === 'question').map((result) => result.itemId);
   return (
     <>
-      <Typography variant="chip" tone="secondary" aria-live="polite">
+      <LiveText variant="chip" tone="secondary">
         {searchStrings.resultCount(results.length)}
-      </Typography>
+      </LiveText>
       {questionIds.length > 0 && (
         <PillButton
           label={searchStrings.practice(questionIds.length)}
-          onPress={() => launchSet({ questionIds, isShuffled: true })}
+          onPress={() =>
+            launchSet({ questionIds, isShuffled: true, assistedQuestionIds: [...openedQuestionIds.current] })
+          }
         />
       )}
       <PagedList

@@ -156,4 +156,19 @@ test.describe('with one answer missing for a score', () => {
 
     await expect(getReadinessRow(page)).toContainText(INSUFFICIENT);
   });
+
+  test('an answer that was opened in search first is not evidence', async ({ app, page }) => {
+    await app.getButton('Back').click();
+    await app.openDrawerEntry('Practice');
+    await page.getByTestId('search').fill(lastQuestion.stem);
+    await page.getByTestId('search-result').filter({ hasText: lastQuestion.stem }).click();
+    await app.getButton('Back').click();
+    await app.getButton('Practice 1 question').click();
+    await page.getByTestId('confirm').click();
+    await app.chooseAnswer({ isCorrect: true });
+    await app.getButton('Back').click();
+    await app.openDrawerEntry('Home');
+
+    await expect(getReadinessRow(page)).toContainText(INSUFFICIENT);
+  });
 });
