@@ -2,6 +2,9 @@ import { defineConfig } from '@playwright/test';
 
 import { chromiumLaunchOptions } from './test/support/chromium';
 
+// Seeded learners are built in Node, whose calendar dates must agree with the browser's.
+process.env.TZ = 'America/Chicago';
+
 export default defineConfig({
   testDir: 'test/browser',
   fullyParallel: true,
@@ -12,7 +15,7 @@ export default defineConfig({
   use: {
     launchOptions: chromiumLaunchOptions,
     viewport: { width: 360, height: 640 },
-    timezoneId: 'America/Chicago',
+    timezoneId: process.env.TZ,
     actionTimeout: 15_000,
     // Precaching the build in every test would only slow the suite. The offline tests allow it.
     serviceWorkers: 'block',

@@ -1,13 +1,23 @@
-import type { ReactNode } from 'react';
+import { type ReactNode, useEffect, useState } from 'react';
 import { KeyboardAvoidingView, Modal, ScrollView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
-import { FOCUS_RING_OFFSET, RADIUS, SIZE, SPACE } from '../constants/tokens';
+import { FOCUS_RING_OFFSET, RADIUS, SIZE, SPACE, TAP_GUARD_MS } from '../constants/tokens';
 import { createStyleHook } from '../hooks/usePalette';
 import { commonStrings } from '../i18n/common';
 import { IconButton } from './IconButton';
 import { Typography } from './Typography';
 import { useWindowLayout } from './windowLayout';
+
+/** Absorbs the second tap of a double tap on the dialog's opener, which would otherwise confirm or dismiss it. */
+function TapGuardOverlay() {
+  const [isGuarding, setIsGuarding] = useState(true);
+  useEffect(() => {
+    const timer = setTimeout(() => setIsGuarding(false), TAP_GUARD_MS);
+    return () => clearTimeout(timer);
+  }, []);
+  return isGuarding && <View collapsable={false} style={StyleSheet.absoluteFill} />;
+}
 
 type DialogProps = { title: string; message?: string; onClose: () => void; children?: ReactNode };
 
@@ -49,6 +59,7 @@ export function Dialog({ title, message, onClose, children }: DialogProps) {
           </ScrollView>
         </View>
       </KeyboardAvoidingView>
+      <TapGuardOverlay />
     </Modal>
   );
 }

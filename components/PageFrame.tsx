@@ -81,6 +81,8 @@ export function PageFrame({
             tabIndex={0}
             keyboardShouldPersistTaps="handled"
             automaticallyAdjustKeyboardInsets
+            // Edge-to-edge Android does not resize for the keyboard, which would cover the end of the content.
+            keyboardDismissMode={Platform.OS === 'android' ? 'on-drag' : 'none'}
             style={styles.scroll}
             contentContainerStyle={styles.scrollContent}
           >

@@ -3,17 +3,17 @@ import { View } from 'react-native';
 import { RADIUS, SPACE } from '../constants/tokens';
 import { createStyleHook } from '../hooks/usePalette';
 import { failureStrings } from '../i18n/failure';
-import { Typography } from './Typography';
+import { LiveText } from './LiveText';
 import { useWindowLayout } from './windowLayout';
 
 export function SaveWarning() {
   const styles = useStyles();
   const { isPhoneLandscape } = useWindowLayout();
   return (
-    <View role="alert" aria-live="polite" style={[styles.warning, isPhoneLandscape && styles.rounded]}>
-      <Typography variant="caption" tone="amber" isCentered>
+    <View role="alert" style={[styles.warning, isPhoneLandscape && styles.rounded]}>
+      <LiveText variant="caption" tone="amber" isCentered>
         {failureStrings.notSaving}
-      </Typography>
+      </LiveText>
     </View>
   );
 }

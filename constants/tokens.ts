@@ -14,6 +14,9 @@ export const SIZE = {
 /** The gap that sets a browser's focus ring apart from the control's own fill. */
 export const FOCUS_RING_OFFSET = 2;
 
+/** How long new content ignores taps, so that a double tap acts once. */
+export const TAP_GUARD_MS = 300;
+
 export const FONT_FAMILY = {
   medium: 'PlusJakartaSans-Medium',
   bold: 'PlusJakartaSans-Bold',

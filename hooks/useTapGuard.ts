@@ -1,8 +1,7 @@
 import { useLayoutEffect, useRef } from 'react';
 
+import { TAP_GUARD_MS } from '../constants/tokens';
 import { useServices } from './useAppContext';
-
-const TAP_GUARD_MS = 300;
 
 /**
  * Returns a predicate that is true for TAP_GUARD_MS after mount and after each change of `contentKey`.

@@ -20,7 +20,7 @@ export const backupStrings = {
   save: 'Save a copy',
   saveCaption: 'All your progress in one file',
   saveFailed: 'The copy could not be saved. Free some space and try again.',
-  saved: (fileName: string) => `Keep ${fileName} somewhere safe, such as your email.`,
+  saved: (fileName: string) => `If you saved or sent ${fileName}, keep it somewhere safe, such as your email.`,
   restore: 'Restore from a copy',
   restoreCaption: 'Open a file you saved before',
   previewTitle: 'Restore this copy?',

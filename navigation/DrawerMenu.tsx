@@ -1,6 +1,6 @@
 import { type DrawerContentComponentProps, useDrawerStatus } from '@react-navigation/drawer';
 import { useEffect, useRef } from 'react';
-import { ScrollView, View } from 'react-native';
+import { Platform, ScrollView, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { Glyph } from '../components/Glyph';
@@ -29,6 +29,9 @@ const ENTRY_ICONS: Record<keyof DrawerRoutes, GlyphName> = {
   Settings: 'settings-outline',
 };
 
+/** The native drawer is hidden from screen readers until it has almost finished opening. */
+const FOCUS_DELAY_MS = Platform.OS === 'web' ? 0 : 400;
+
 export function DrawerMenu({ state, navigation }: DrawerContentComponentProps) {
   const styles = useStyles();
   const insets = useSafeAreaInsets();
@@ -37,7 +40,9 @@ export function DrawerMenu({ state, navigation }: DrawerContentComponentProps) {
   const currentEntryRef = useRef<View>(null);
 
   useEffect(() => {
-    if (isOpen) moveFocus(currentEntryRef.current);
+    if (!isOpen) return;
+    const timer = setTimeout(() => moveFocus(currentEntryRef.current), FOCUS_DELAY_MS);
+    return () => clearTimeout(timer);
   }, [isOpen]);
 
   function openEntry(name: string): void {
@@ -68,6 +73,7 @@ export function DrawerMenu({ state, navigation }: DrawerContentComponentProps) {
               ref={isCurrent ? currentEntryRef : undefined}
               aria-label={commonStrings.drawer[name]}
               aria-current={isCurrent ? 'page' : undefined}
+              aria-selected={Platform.OS === 'web' ? undefined : isCurrent}
               tabIndex={isOpen ? 0 : -1}
               onPress={() => openEntry(name)}
               style={[styles.entry, isCurrent && styles.currentEntry]}

@@ -6,6 +6,7 @@ import { Glyph } from '../components/Glyph';
 import { IconButton } from '../components/IconButton';
 import { Column, Row } from '../components/Layout';
 import { ListRow } from '../components/ListRow';
+import { LiveText } from '../components/LiveText';
 import { MonthGrid } from '../components/MonthGrid';
 import { PillButton } from '../components/PillButton';
 import { SectionTitle } from '../components/SectionTitle';
@@ -62,9 +63,9 @@ export function StudyPlanScreen() {
             onPress={() => setMonth(getMonthStart(month, -1))}
           />
           <Column isFlexible>
-            <Typography variant="label" aria-live="polite" isCentered>
+            <LiveText variant="label" isCentered>
               {formatMonth(toLocalDate(month))}
-            </Typography>
+            </LiveText>
           </Column>
           <IconButton
             icon="chevron-forward"

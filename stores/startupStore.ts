@@ -34,6 +34,7 @@ export function createStartupStore(
     async function readWithLock(readLearner: () => Promise<ReadResult>): Promise<ReadResult> {
       if (!hasLock) await instanceLock.acquire(() => set({ status: { phase: 'openElsewhere' } }));
       hasLock = true;
+      set({ status: { phase: 'loading' } });
       return readLearner();
     }
 

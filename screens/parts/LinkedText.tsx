@@ -1,5 +1,5 @@
 import { useMemo } from 'react';
-import { Text } from 'react-native';
+import { Platform, Text } from 'react-native';
 
 import { Dialog } from '../../components/Dialog';
 import { Typography, type TypographyProps } from '../../components/Typography';
@@ -8,6 +8,9 @@ import { useTermLinker } from '../../hooks/useLessons';
 import { createStyleHook } from '../../hooks/usePalette';
 import type { Term } from '../../study/lessons';
 import { TermDetails } from './TermDetails';
+
+/** Android exposes nested text to TalkBack only as a link. */
+const TERM_ROLE = Platform.OS === 'web' ? 'button' : 'link';
 
 type LinkedTextProps = Omit<TypographyProps, 'children'> & {
   text: string;
@@ -34,7 +37,7 @@ export function LinkedText({ text, hidesDiagrams, onTermOpen, ...typographyProps
       <Typography key={text} {...typographyProps}>
         {segments.map(({ text: segmentText, term }) =>
           term ? (
-            <Text key={term.id} role="button" onPress={() => openDefinition(term)} style={styles.term}>
+            <Text key={term.id} role={TERM_ROLE} onPress={() => openDefinition(term)} style={styles.term}>
               {segmentText}
             </Text>
           ) : (

@@ -2,6 +2,7 @@ import { useState } from 'react';
 
 import { Dialog } from '../../components/Dialog';
 import { Column, Row } from '../../components/Layout';
+import { LiveText } from '../../components/LiveText';
 import { PillButton } from '../../components/PillButton';
 import { TextField } from '../../components/TextField';
 import { BulletItem } from '../../components/TextList';
@@ -39,9 +40,9 @@ export function ResetDialog({ onConfirm, onClose }: ResetDialogProps) {
           testID="reset-word"
         />
         {isMistyped && (
-          <Typography role="alert" variant="caption" tone="wrong">
+          <LiveText role="alert" variant="caption" tone="wrong">
             {resetStrings.wrongWord}
-          </Typography>
+          </LiveText>
         )}
       </Column>
       <Row alignment="wrap" gap="sm">

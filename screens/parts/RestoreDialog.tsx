@@ -4,6 +4,7 @@ import { Dialog } from '../../components/Dialog';
 import { Column, Row } from '../../components/Layout';
 import { PillButton } from '../../components/PillButton';
 import { Typography } from '../../components/Typography';
+import { useWindowLayout } from '../../components/windowLayout';
 import { useLearner } from '../../hooks/useLearner';
 import { commonStrings } from '../../i18n/common';
 import { formatShortDate } from '../../i18n/format';
@@ -24,6 +25,7 @@ type RestoreDialogProps = { backup: { savedOn: Day; learner: Learner }; onConfir
 
 export function RestoreDialog({ backup, onConfirm, onClose }: RestoreDialogProps) {
   const { learner } = useLearner();
+  const labelStyle = useWindowLayout().hasLargeText ? styles.fullWidthLabel : styles.label;
   const { file, device } = backupStrings.columns;
   return (
     <Dialog
@@ -39,7 +41,7 @@ export function RestoreDialog({ backup, onConfirm, onClose }: RestoreDialogProps
               role="columnheader"
               variant="tag"
               tone="secondary"
-              style={index === 0 ? styles.label : styles.count}
+              style={index === 0 ? labelStyle : styles.count}
             >
               {heading}
             </Typography>
@@ -47,7 +49,7 @@ export function RestoreDialog({ backup, onConfirm, onClose }: RestoreDialogProps
         </Row>
         {COMPARED_COUNTS.map(({ label, getCount }) => (
           <Row key={label} accessible role="row" gap="xs">
-            <Typography role="rowheader" style={styles.label}>
+            <Typography role="rowheader" style={labelStyle}>
               {label}
             </Typography>
             <Typography role="cell" variant="label" style={styles.count}>
@@ -65,4 +67,8 @@ export function RestoreDialog({ backup, onConfirm, onClose }: RestoreDialogProps
   );
 }
 
-const styles = StyleSheet.create({ label: { flex: 4 }, count: { flex: 3, textAlign: 'right' } });
+const styles = StyleSheet.create({
+  label: { flex: 4 },
+  fullWidthLabel: { width: '100%' },
+  count: { flex: 3, textAlign: 'right' },
+});

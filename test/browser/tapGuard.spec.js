@@ -113,3 +113,14 @@ test.describe('a double tap on the first Next does not press the Previous button
     await app.expectPosition('Card 2 of 10');
   });
 });
+
+test('two taps 100 ms apart on Study next leave the replace prompt unanswered', async ({ app, page }) => {
+  await app.openApp();
+  await page.getByTestId('study-next').click();
+  await app.getButton('Back').click();
+  await app.pauseClock();
+
+  await app.tapTwice(page.getByTestId('study-next'), DOUBLE_TAP);
+
+  await expect(page.getByRole('dialog', { name: 'You have an unfinished set' })).toBeVisible();
+});

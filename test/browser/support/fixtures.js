@@ -18,7 +18,7 @@ export const test = baseTest.extend({
   /** The clock starts at START_TIME and runs normally. An uncaught page error fails the test. */
   async app({ page, baseURL }, provide) {
     const pageErrors = [];
-    page.on('pageerror', (error) => pageErrors.push(error.message));
+    page.context().on('weberror', (webError) => pageErrors.push(webError.error().message));
     await page.clock.install({ time: START_TIME });
     await provide(new AppDriver(page, baseURL));
     expect(pageErrors).toEqual([]);

@@ -5,9 +5,6 @@ import { updateSettings } from '../../../study/settings';
 import { StudyDriver } from '../../unit/study/support/studyDriver';
 import { bank, START_TIME } from './AppDriver';
 
-// Seeds are built in Node, whose calendar dates must agree with the browser's.
-process.env.TZ = 'America/Chicago';
-
 export const cargoQuestions = listScopeQuestions(bank, 'cargo');
 
 /** Returns a StudyDriver at START_TIME whose learner has acknowledged the disclaimer. */
