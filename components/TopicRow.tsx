@@ -9,8 +9,7 @@ import { Meter } from './Meter';
 import { Typography } from './Typography';
 
 export function ScopeFigures({ statistics }: { statistics: ScopeStatistics }) {
-  const { practicedCount, attemptedCount, totalCount, accuracyPercent } = statistics;
-  const isExamOnly = practicedCount === 0 && attemptedCount > 0;
+  const { practicedCount, isExamOnly, totalCount, accuracyPercent } = statistics;
   const describeAccuracy = isExamOnly ? practiceStrings.examOnlyAccuracy : practiceStrings.accuracy;
   return (
     <Row alignment="spread" gap="xs">

@@ -1,6 +1,6 @@
 import { CommonActions, StackActions, useNavigation } from '@react-navigation/native';
 
-/** The navigation object of the calling screen, plus the two moves that unwind the stack. */
+/** The navigation object of the calling screen, plus the two actions that unwind the stack. */
 export function useAppNavigation() {
   const navigation = useNavigation();
   const rootStack = navigation.getParent() ?? navigation;

@@ -25,7 +25,7 @@
       }
       @media (prefers-reduced-motion: reduce) {
         * {
-          transition-duration: 1ms !important;
+          transition: none !important;
         }
       }
     </style>

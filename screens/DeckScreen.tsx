@@ -17,9 +17,10 @@ import { useLearner } from '../hooks/useLearner';
 import { cardStrings } from '../i18n/cards';
 import { commonStrings } from '../i18n/common';
 import { formatShortDate } from '../i18n/format';
-import { ALL_TOPICS, type Topic } from '../study/bank';
+import { ALL_TOPICS, listTestTopics } from '../study/bank';
 import { toLocalDate } from '../study/day';
 import { getDeckStatus, NEW_CARDS_PER_DAY } from '../study/deck';
+import { listTestsChosenFirst } from '../study/settings';
 import { Page } from './parts/Page';
 
 export function DeckScreen() {
@@ -28,8 +29,7 @@ export function DeckScreen() {
   const { learner, today } = useLearner();
   const deck = getDeckStatus(learner, bank, ALL_TOPICS, today);
 
-  const isChosen = (topic: Topic) => learner.settings.testIds.includes(topic.testId);
-  const topics = [...bank.topics.filter(isChosen), ...bank.topics.filter((topic) => !isChosen(topic))];
+  const topics = listTestsChosenFirst(bank, learner.settings).flatMap((test) => listTestTopics(bank, test.id));
 
   return (
     <Page title={commonStrings.drawer.Flashcards}>

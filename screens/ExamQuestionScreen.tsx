@@ -34,7 +34,7 @@ export function ExamQuestionScreen({ exam }: { exam: ExamSession }) {
   const isFlagged = exam.flagged[index] === true;
   const isLastQuestion = index === exam.questionIds.length - 1;
   const flaggedCount = countMatches(exam.flagged, Boolean);
-  const isTapGuarded = useTapGuard(question.id);
+  const isTapGuarded = useTapGuard(`${question.id}:${openDialog}`);
   const readAloud = useReadAloud(question.id);
   const { scrollRef, stemRef } = useQuestionScroll(question.id);
 

@@ -60,10 +60,8 @@ export function ExamResultScreen({ exam }: { exam: ExamSession }) {
       <Card>
         {listTopicScores(exam, bank).map(({ topic, correctCount, totalCount }) => (
           <Column key={topic.id} accessible gap="xs">
-            <Row>
-              <Column isFlexible>
-                <Typography>{topic.name}</Typography>
-              </Column>
+            <Row alignment="spread" gap="xs">
+              <Typography>{topic.name}</Typography>
               <Typography variant="label">{commonStrings.fraction(correctCount, totalCount)}</Typography>
             </Row>
             <Meter

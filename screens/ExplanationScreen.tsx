@@ -6,7 +6,7 @@ import { questionStrings } from '../i18n/practice';
 import type { RouteProps } from '../navigation/routes';
 import { getScopeName } from '../study/bank';
 import { getSessionItem, type SessionItem } from '../study/session';
-import { createRange } from '../utils/collections';
+import { createRange, findOwnValue } from '../utils/collections';
 import { NotFoundScreen } from './NotFoundScreen';
 import { BookmarkButton } from './parts/BookmarkButton';
 import { ExplanationCard } from './parts/ExplanationCard';
@@ -16,7 +16,7 @@ import { StemCard } from './parts/StemCard';
 
 /** A question with its answer revealed: as answered in `sessionId`, or on its own from search. */
 export function ExplanationScreen({ route }: RouteProps<'Explanation'>) {
-  const { questionId, sessionId } = route.params;
+  const { questionId, sessionId = '' } = route.params;
   const bank = useBank();
   const { practiceSets, examSessions } = useLearner().learner;
   const readAloud = useReadAloud(questionId);
@@ -24,7 +24,7 @@ export function ExplanationScreen({ route }: RouteProps<'Explanation'>) {
   const question = bank.questionsById.get(questionId);
   if (!question) return <NotFoundScreen />;
 
-  const session = [...Object.values(practiceSets), ...Object.values(examSessions)].find(({ id }) => id === sessionId);
+  const session = findOwnValue(practiceSets, sessionId) ?? findOwnValue(examSessions, sessionId);
   const sessionItem = session && getSessionItem(session, bank, session.questionIds.indexOf(questionId));
   const item: SessionItem = sessionItem ?? {
     index: 0,

@@ -74,7 +74,7 @@ export function HomeScreen() {
             {` ${homeStrings.streakUnit}`}
           </StatusChip>
         </Row>
-        <PlanNotice />
+        <PlanNotice launchSet={launchSet} />
       </Column>
 
       <Card>

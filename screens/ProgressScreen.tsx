@@ -70,11 +70,7 @@ export function ProgressScreen() {
             <Typography variant="caption" tone="secondary">
               {overall.attemptedCount === 0
                 ? progressStrings.noAnswers
-                : progressStrings.overallCaption(
-                    overall.correctCount,
-                    overall.attemptedCount,
-                    overall.practicedCount === 0,
-                  )}
+                : progressStrings.overallCaption(overall.correctCount, overall.attemptedCount, overall.isExamOnly)}
             </Typography>
           </Column>
         </Row>
@@ -106,7 +102,7 @@ export function ProgressScreen() {
                   caption={progressStrings.weakTopic(
                     formatPercent(statistics.accuracyPercent),
                     statistics.attemptedCount - statistics.correctCount,
-                    statistics.practicedCount === 0,
+                    statistics.isExamOnly,
                   )}
                   onPress={() => navigation.navigate('SetSetup', { scopeId: topic.id, filter: 'missed' })}
                   testID="weak-topic"

@@ -32,6 +32,7 @@ export function SetSummaryScreen({ set }: { set: PracticeSet }) {
         { label: commonStrings.xpEarned, value: `+${set.xpEarned}` },
       ]}
       missedItems={missedItems}
+      offersStudyNext={set.studyNextReason !== null}
     >
       {missedItems.length > 0 && (
         <>

@@ -1,4 +1,4 @@
-import { useDeferredValue, useState } from 'react';
+import { useDeferredValue, useRef, useState } from 'react';
 
 import { Glyph } from '../components/Glyph';
 import { IconButton } from '../components/IconButton';
@@ -15,10 +15,11 @@ export function TopicListScreen() {
   const search = useSearch();
   const [input, setInput] = useState('');
   const query = useDeferredValue(input.trim());
+  const openedQuestionIds = useRef(new Set<string>());
 
   function renderBody() {
     if (query === '') return <TopicGroups />;
-    return search ? <SearchResults query={query} search={search} /> : <Spinner />;
+    return search ? <SearchResults query={query} search={search} openedQuestionIds={openedQuestionIds} /> : <Spinner />;
   }
 
   return (

@@ -28,7 +28,7 @@ export type LearnerState = {
   now: Date;
   isSaveFailing: boolean;
   dispatch: Dispatch;
-  /** Re-reads the clock, repairs due dates, and saves again if a save failed or its data has vanished. */
+  /** Re-reads the clock, repairs due dates, and saves again if a save failed or its data is missing from storage. */
   refreshTime: () => void;
   /** Resolves when the last save has succeeded or failed. */
   waitForSave: () => Promise<void>;

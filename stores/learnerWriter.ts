@@ -12,12 +12,12 @@ import {
 } from './storageFormat';
 
 /** A longer profile value, as after a restore, is rewritten once its journal has been applied. */
-const MAX_RESTING_PROFILE_LENGTH = 64_000;
+const JOURNAL_COMPACTION_LENGTH = 64_000;
 
 export type LearnerWriter = {
   /** Saves `learner`, or a later one passed in the meantime. Rejects when a write fails twice. */
   saveLearner: (learner: Learner) => Promise<void>;
-  /** Resolves to true when the saved learner has vanished. The next save then rewrites every key. */
+  /** Resolves to true when the saved learner is missing from storage. The next save then rewrites every key. */
   detectDataLoss: () => Promise<boolean>;
 };
 
@@ -55,7 +55,7 @@ export function createLearnerWriter(storage: KeyValueStorage, stored: StoredLear
       await writeWithRetry(name, encodeEnvelope(revision, learner[name]));
       journal[name] = createJournalEntry(revision);
     }
-    if (hasSnapshot || profileText.length > MAX_RESTING_PROFILE_LENGTH) {
+    if (hasSnapshot || profileText.length > JOURNAL_COMPACTION_LENGTH) {
       await writeWithRetry('profile', encodeEnvelope(revision, learner.profile, journal));
     }
   }

@@ -2,7 +2,7 @@ import type { Question } from './bank';
 import { toDay } from './day';
 import type { Attempt, AttemptsByQuestion, Learner, RuleContext } from './learner';
 
-/** An answer is evidence of knowledge only when the question was last shown at least this long before. */
+/** An answer is evidence of knowledge only when the question was last answered at least this long before. */
 export const EVIDENCE_GAP_MS = 4 * 60 * 60 * 1000;
 
 const RETAINED_DAY_COUNT = 3;
@@ -29,6 +29,12 @@ export function pruneAttemptHistory(history: Attempt[]): Attempt[] {
     ...history.filter((attempt) => attempt.isEvidence).slice(-RETAINED_EVIDENCE_COUNT),
   ]);
   return history.filter((attempt) => retained.has(attempt));
+}
+
+/** True when `questionId` was last answered after `timestamp`, or less than EVIDENCE_GAP_MS before it. */
+export function wasAnsweredNearOrAfter(attempts: AttemptsByQuestion, questionId: string, timestamp: string): boolean {
+  const latestAttempt = getLatestAttempt(attempts, questionId);
+  return latestAttempt !== undefined && Date.parse(latestAttempt.answeredAt) > Date.parse(timestamp) - EVIDENCE_GAP_MS;
 }
 
 function wasAnswerShownRecently(learner: Learner, questionId: string, now: Date): boolean {

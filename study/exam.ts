@@ -1,6 +1,6 @@
 import { countMatches, indexById, replaceItem } from '../utils/collections';
 import { addDayCounts, markDayActive, XP_REWARDS } from './activity';
-import { recordAttempts } from './attempts';
+import { recordAttempts, wasAnsweredNearOrAfter } from './attempts';
 import { type Bank, listTestTopics, type TestId, type Topic } from './bank';
 import { toDay } from './day';
 import { drawExamQuestions, getPassCount } from './examFormat';
@@ -8,7 +8,7 @@ import type { ExamSession, Learner, RuleContext } from './learner';
 import { createSession, getSessionItem, keepNewestSessions, listSessionItems, sortNewestFirst } from './session';
 
 /** Bounds the collection at about 650 kB, a third of Android's limit for one stored value. */
-export const RETAINED_EXAM_COUNT = 400;
+const RETAINED_EXAM_COUNT = 400;
 
 export function findOpenExam(learner: Learner): ExamSession | undefined {
   return Object.values(learner.examSessions).find((exam) => exam.status === 'in_progress');
@@ -102,7 +102,15 @@ export function submitExam(learner: Learner, context: RuleContext): Learner {
   };
 
   const today = toDay(context.now);
-  const answers = items.flatMap(({ question, chosenIndex }) => (chosenIndex === null ? [] : { question, chosenIndex }));
+  const answers = items.flatMap(({ question, chosenIndex }) => {
+    if (chosenIndex === null) return [];
+    // The answer may have been chosen at any time since the exam started, however late it is submitted.
+    return {
+      question,
+      chosenIndex,
+      wasAssisted: wasAnsweredNearOrAfter(learner.attempts, question.id, exam.startedAt),
+    };
+  });
   let next = recordAttempts(learner, context, { context: 'exam', sessionId: exam.id }, answers);
   if (answers.length > 0) next = markDayActive(next, today);
   next = addDayCounts(next, today, { questionsAnswered: answers.length, xp: getExamXp(submitted.passed) });

@@ -76,10 +76,12 @@ function estimatePrior(attempts: AttemptsByQuestion, questions: Question[]): num
   let firstTryCount = 0;
   for (const question of questions) {
     const firstAttempt = attempts[question.id]?.[0];
-    if (!firstAttempt?.isEvidence) continue;
+    if (!firstAttempt) continue;
+    firstTryCount += 1;
+    // Learners look up what they do not know, so an assisted first try counts as unknown rather than as missing.
+    if (!firstAttempt.isEvidence) continue;
     const guessProbability = getGuessProbability(question);
     knownCount += (Number(firstAttempt.correct) - guessProbability) / (1 - SLIP_PROBABILITY - guessProbability);
-    firstTryCount += 1;
   }
   const defaultKnownCount = DEFAULT_KNOWN_SHARE * DEFAULT_KNOWN_SHARE_WEIGHT;
   return (clampValue(knownCount, 0, firstTryCount) + defaultKnownCount) / (firstTryCount + DEFAULT_KNOWN_SHARE_WEIGHT);
@@ -101,9 +103,9 @@ function traceKnowledge(question: Question, traced: Attempt[], prior: number): n
   const repeatGuessProbability = guessProbability + (1 - guessProbability) * WORDING_RECALL_PROBABILITY;
   return traced.reduce((previous, { correct }, index) => {
     const known = index === 0 ? previous : previous + (1 - previous) * LEARNING_PROBABILITY;
-    const luck = index === 0 ? guessProbability : repeatGuessProbability;
+    const correctIfUnknown = index === 0 ? guessProbability : repeatGuessProbability;
     const knownLikelihood = known * (correct ? 1 - SLIP_PROBABILITY : SLIP_PROBABILITY);
-    const unknownLikelihood = (1 - known) * (correct ? luck : 1 - luck);
+    const unknownLikelihood = (1 - known) * (correct ? correctIfUnknown : 1 - correctIfUnknown);
     return knownLikelihood / (knownLikelihood + unknownLikelihood);
   }, prior);
 }

@@ -28,7 +28,7 @@ const attemptSchema = v.object({
   context: v.picklist(['practice', 'exam']),
   sessionId: v.string(),
   answeredAt: timestampSchema,
-  /** True when the answer had not been shown in the preceding hours. Only these can raise readiness. */
+  /** True when the answer was given unassisted and hours after the previous one. Only these can raise readiness. */
   isEvidence: v.boolean(),
 });
 

@@ -1,6 +1,7 @@
 import { countMatches, sumValues } from '../utils/collections';
 import { EVIDENCE_GAP_MS } from './attempts';
 import type { Bank, TestId } from './bank';
+import { listSubmittedExams } from './exam';
 import { PASS_MARK_PERCENT } from './examFormat';
 import {
   clampValue,
@@ -10,7 +11,7 @@ import {
   type QuestionEstimate,
   type TopicEstimate,
 } from './knowledge';
-import type { AttemptsByQuestion } from './learner';
+import type { AttemptsByQuestion, Learner } from './learner';
 import { DEFAULT_SET_SIZE } from './practice';
 
 export type ReadinessLevel = 'insufficient' | 'notYet' | 'close' | 'ready';
@@ -140,4 +141,12 @@ export function estimateReadiness(attempts: AttemptsByQuestion, bank: Bank, test
   };
   const level = getLevel(topics, confirmedScore, scoreRange);
   return { testId, level, scoreRange, advice: level === 'ready' ? { kind: 'takeExam' } : chooseAdvice(topics) };
+}
+
+/** The readiness to display. A failed latest exam withholds 'ready' even when its answers were not evidence. */
+export function getReadiness(learner: Learner, bank: Bank, testId: TestId, now: Date): Readiness {
+  const readiness = estimateReadiness(learner.attempts, bank, testId, now);
+  if (readiness.level !== 'ready') return readiness;
+  const latestExam = listSubmittedExams(learner).find((exam) => exam.testId === testId);
+  return latestExam?.passed === false ? { ...readiness, level: 'close' } : readiness;
 }

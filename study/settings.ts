@@ -1,5 +1,5 @@
 import { payGoalBonus } from './activity';
-import type { TestId } from './bank';
+import type { Bank, KnowledgeTest, TestId } from './bank';
 import { toDay } from './day';
 import { createEmptyLearner, type Learner, type RuleContext, type Settings } from './learner';
 
@@ -21,4 +21,10 @@ export function isResetWord(input: string): boolean {
 /** The test that exams and key numbers open on: the first of the learner's tests. */
 export function getDefaultTestId(settings: Settings): TestId {
   return settings.testIds[0] ?? 'GK';
+}
+
+/** Returns all tests, with the learner's own first. */
+export function listTestsChosenFirst(bank: Bank, settings: Settings): KnowledgeTest[] {
+  const isChosen = (test: KnowledgeTest) => settings.testIds.includes(test.id);
+  return [...bank.tests.filter(isChosen), ...bank.tests.filter((test) => !isChosen(test))];
 }

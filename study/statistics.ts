@@ -4,7 +4,7 @@ import { type Bank, listScopeQuestions, type Question, type ScopeId, type Topic 
 import type { AttemptsByQuestion, Learner, QuestionFilter } from './learner';
 
 /** Accuracy from which a scope counts as mastered rather than weak. */
-export const MASTERY_PERCENT = 90;
+const MASTERY_PERCENT = 90;
 const WEAK_TOPIC_LIMIT = 3;
 
 export type ScopeStatistics = {
@@ -15,6 +15,8 @@ export type ScopeStatistics = {
   attemptedCount: number;
   /** Questions whose latest attempt is correct. */
   correctCount: number;
+  /** True when the accuracy rests on exam answers alone. */
+  isExamOnly: boolean;
   /** Null before any attempt. */
   accuracyPercent: number | null;
 };
@@ -43,13 +45,15 @@ export function filterQuestions(learner: Learner, questions: Question[], filter:
 
 export function getScopeStatistics(attempts: AttemptsByQuestion, bank: Bank, scopeId: ScopeId): ScopeStatistics {
   const questions = listScopeQuestions(bank, scopeId);
+  const practicedCount = countMatches(questions, ({ id }) => hasPracticeAttempt(attempts, id));
   const attemptedCount = countMatches(questions, ({ id }) => id in attempts);
   const correctCount = countMatches(questions, ({ id }) => getLatestAttempt(attempts, id)?.correct === true);
   return {
     totalCount: questions.length,
-    practicedCount: countMatches(questions, ({ id }) => hasPracticeAttempt(attempts, id)),
+    practicedCount,
     attemptedCount,
     correctCount,
+    isExamOnly: practicedCount === 0 && attemptedCount > 0,
     accuracyPercent: attemptedCount === 0 ? null : toPercent(correctCount, attemptedCount),
   };
 }

@@ -9,13 +9,23 @@ export const EXAM_DAY_COUNT = 2;
 /** About an hour and a half of study. A faster pace is reported as too short a time. */
 const MAX_QUESTIONS_PER_DAY = 100;
 
+/** This many unseen questions still fit beside the exams of the last days. */
+const MAX_FINAL_QUESTIONS = 30;
+
 export type StudyPlan =
   | { kind: 'noDate' }
   | { kind: 'datePassed' }
   | { kind: 'testDay' }
   | { kind: 'allAnswered'; daysLeft: number }
   | { kind: 'onPace'; daysLeft: number; questionsPerDay: number; answeredToday: number }
-  | { kind: 'tooShort'; daysLeft: number; unseenCount: number };
+  | { kind: 'finalDays' | 'tooShort'; daysLeft: number; unseenCount: number };
+
+/** Returns the questions of the learner's tests that have no attempt: the ones that the plan counts. */
+export function listUnseenQuestionIds({ settings, attempts }: Learner, bank: Bank): string[] {
+  return bank.questions
+    .filter(({ id, testId }) => settings.testIds.includes(testId) && !(id in attempts))
+    .map(({ id }) => id);
+}
 
 export function getStudyPlan({ settings, attempts }: Learner, bank: Bank, today: Day): StudyPlan {
   if (settings.testDate === null) return { kind: 'noDate' };
@@ -35,6 +45,7 @@ export function getStudyPlan({ settings, attempts }: Learner, bank: Bank, today:
     (attempt) => attempt !== undefined && toDay(new Date(attempt.answeredAt)) === today,
   );
   const studyDayCount = daysLeft - EXAM_DAY_COUNT;
+  if (studyDayCount < 1 && unseenCount <= MAX_FINAL_QUESTIONS) return { kind: 'finalDays', daysLeft, unseenCount };
   const questionsPerDay = Math.ceil((unseenCount + answeredToday) / studyDayCount);
   if (studyDayCount < 1 || questionsPerDay > MAX_QUESTIONS_PER_DAY) return { kind: 'tooShort', daysLeft, unseenCount };
   return { kind: 'onPace', daysLeft, questionsPerDay, answeredToday };

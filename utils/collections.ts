@@ -25,3 +25,8 @@ export function mapValues<Value, Mapped>(
 ): Record<string, Mapped> {
   return Object.fromEntries(Object.entries(record).map(([key, value]) => [key, transform(value, key)]));
 }
+
+/** Looks up a `key` from a URL, where "constructor" and the like must not resolve to inherited properties. */
+export function findOwnValue<Value>(record: Record<string, Value>, key: string): Value | undefined {
+  return Object.hasOwn(record, key) ? record[key] : undefined;
+}

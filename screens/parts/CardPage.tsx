@@ -1,6 +1,7 @@
 import type { ReactNode } from 'react';
 
 import { FlipCard } from '../../components/FlipCard';
+import { useQuestionScroll } from '../../hooks/useQuestionScroll';
 import { useReadAloud } from '../../hooks/useReadAloud';
 import { speechStrings } from '../../i18n/speech';
 import type { Flashcard } from '../../study/bank';
@@ -20,11 +21,13 @@ type CardPageProps = {
 export function CardPage({ title, card, isFlipped, onFlip, header, footer }: CardPageProps) {
   const faceText = isFlipped ? card.back : card.front;
   const readAloud = useReadAloud(faceText);
+  const { scrollRef } = useQuestionScroll(faceText);
   return (
     <Page
       title={title}
       trailing={<ReadAloudButton readAloud={readAloud} text={faceText} label={speechStrings.readCard} tone="onFill" />}
       footer={footer}
+      scrollRef={scrollRef}
       managesFocus
     >
       {header}

@@ -1,24 +1,37 @@
 import { ChipButton } from '../../components/ChipButton';
+import { IconButton } from '../../components/IconButton';
+import { Column, Row } from '../../components/Layout';
 import { Notice } from '../../components/Notice';
 import { Typography } from '../../components/Typography';
 import { useBank } from '../../hooks/useAppContext';
 import { useAppNavigation } from '../../hooks/useAppNavigation';
 import { useLearner } from '../../hooks/useLearner';
 import { planStrings } from '../../i18n/coach';
-import { EXAM_DAY_COUNT, getStudyPlan } from '../../study/studyPlan';
+import { DEFAULT_SET_SIZE, type SetRequest } from '../../study/practice';
+import { EXAM_DAY_COUNT, getStudyPlan, listUnseenQuestionIds } from '../../study/studyPlan';
 
-function PlanLine({ text }: { text: string }) {
+type PlanLineProps = { text: string; onAnswerNew?: () => void };
+
+function PlanLine({ text, onAnswerNew }: PlanLineProps) {
   return (
-    <Typography variant="caption" tone="secondary">
-      {text}
-    </Typography>
+    <Row gap="sm">
+      <Column isFlexible>
+        <Typography variant="caption" tone="secondary">
+          {text}
+        </Typography>
+      </Column>
+      {onAnswerNew && <IconButton icon="play-circle" label={planStrings.answerNew} onPress={onAnswerNew} />}
+    </Row>
   );
 }
 
-export function PlanNotice() {
+export function PlanNotice({ launchSet }: { launchSet: (request: SetRequest) => void }) {
   const navigation = useAppNavigation();
   const { learner, today } = useLearner();
-  const plan = getStudyPlan(learner, useBank(), today);
+  const bank = useBank();
+  const plan = getStudyPlan(learner, bank, today);
+  const answerNew = () =>
+    launchSet({ questionIds: listUnseenQuestionIds(learner, bank), size: DEFAULT_SET_SIZE, isShuffled: true });
   const openStudyPlan = () => navigation.navigate('StudyPlan');
 
   switch (plan.kind) {
@@ -28,8 +41,13 @@ export function PlanNotice() {
       return <PlanLine text={planStrings.allAnswered(plan.daysLeft)} />;
     case 'onPace':
       return (
-        <PlanLine text={planStrings.onPace(plan.daysLeft, plan.questionsPerDay, EXAM_DAY_COUNT, plan.answeredToday)} />
+        <PlanLine
+          text={planStrings.onPace(plan.daysLeft, plan.questionsPerDay, EXAM_DAY_COUNT, plan.answeredToday)}
+          onAnswerNew={answerNew}
+        />
       );
+    case 'finalDays':
+      return <PlanLine text={planStrings.finalDays(plan.daysLeft, plan.unseenCount)} onAnswerNew={answerNew} />;
     case 'tooShort':
       return (
         <Notice tone="amber" icon="time-outline" message={planStrings.tooShort(plan.daysLeft, plan.unseenCount)} />

@@ -12,7 +12,7 @@ import { useLearner } from '../../hooks/useLearner';
 import { coachStrings } from '../../i18n/coach';
 import { type Bank, getScopeName, type TestId } from '../../study/bank';
 import { PASS_MARK_PERCENT } from '../../study/examFormat';
-import { estimateReadiness, type ReadinessAdvice, type ReadinessLevel } from '../../study/readiness';
+import { getReadiness, type ReadinessAdvice, type ReadinessLevel } from '../../study/readiness';
 
 const LEVEL_TONES: Record<ReadinessLevel, Tone> = {
   insufficient: 'secondary',
@@ -43,7 +43,7 @@ export function ReadinessList({ testIds }: { testIds: readonly TestId[] }) {
       <SectionTitle title={coachStrings.readinessTitle} caption={coachStrings.readinessNote(PASS_MARK_PERCENT)} />
       <ListCard>
         {testIds.map((testId) => {
-          const { level, scoreRange, advice } = estimateReadiness(learner.attempts, bank, testId, now);
+          const { level, scoreRange, advice } = getReadiness(learner, bank, testId, now);
           return (
             <ListRow
               key={testId}

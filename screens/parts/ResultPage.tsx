@@ -8,12 +8,16 @@ import { ScoreDial } from '../../components/ScoreDial';
 import { SlantedBanner } from '../../components/SlantedBanner';
 import { Typography } from '../../components/Typography';
 import type { Tone } from '../../constants/palette';
+import { useBank } from '../../hooks/useAppContext';
 import { useAppNavigation } from '../../hooks/useAppNavigation';
+import { useLearner } from '../../hooks/useLearner';
 import { useTapGuard } from '../../hooks/useTapGuard';
 import { commonStrings } from '../../i18n/common';
 import { formatPercent } from '../../i18n/format';
+import { homeStrings } from '../../i18n/home';
 import { practiceStrings } from '../../i18n/practice';
 import type { SessionItem } from '../../study/session';
+import { selectStudyNext } from '../../study/studyNext';
 import { BadgeCelebration } from './BadgeCelebration';
 import { Page } from './Page';
 import { useSetLauncher } from './useSetLauncher';
@@ -27,18 +31,39 @@ type ResultPageProps = {
   tone: Tone;
   figures: Figure[];
   missedItems: SessionItem[];
+  /** Makes another Study next set the main action. */
+  offersStudyNext?: boolean;
   children: ReactNode;
 };
 
 /** The layout that a set's summary and an exam's result share. */
-export function ResultPage({ title, banner, percent, tone, figures, missedItems, children }: ResultPageProps) {
+export function ResultPage({
+  title,
+  banner,
+  percent,
+  tone,
+  figures,
+  missedItems,
+  offersStudyNext,
+  children,
+}: ResultPageProps) {
   const navigation = useAppNavigation();
+  const bank = useBank();
+  const { learner, now } = useLearner();
   const { launchSet, replaceDialog } = useSetLauncher();
   const isTapGuarded = useTapGuard(title);
   const questionIds = missedItems.map((item) => item.question.id);
 
   function practiceMisses(): void {
-    if (!isTapGuarded()) launchSet({ questionIds, isShuffled: true, filter: 'missed' });
+    // This page shows the correct answers, also when an old result is reopened.
+    if (!isTapGuarded())
+      launchSet({ questionIds, isShuffled: true, filter: 'missed', assistedQuestionIds: questionIds });
+  }
+
+  function launchStudyNext(): void {
+    if (isTapGuarded()) return;
+    const selection = selectStudyNext(learner.attempts, bank, learner.settings.testIds, now);
+    launchSet({ questionIds: selection.questionIds, isShuffled: true, studyNextReason: selection.reason });
   }
 
   function goHome(): void {
@@ -56,9 +81,18 @@ export function ResultPage({ title, banner, percent, tone, figures, missedItems,
         <FigureStrip figures={figures} />
       </Card>
       <BadgeCelebration />
-      {questionIds.length > 0 && <PillButton label={practiceStrings.practiceMisses} onPress={practiceMisses} />}
+      {offersStudyNext && (
+        <PillButton label={homeStrings.studyNext} trailingIcon="arrow-forward" onPress={launchStudyNext} />
+      )}
+      {questionIds.length > 0 && (
+        <PillButton
+          variant={offersStudyNext ? 'outlined' : 'filled'}
+          label={practiceStrings.practiceMisses}
+          onPress={practiceMisses}
+        />
+      )}
       <PillButton
-        variant={questionIds.length > 0 ? 'outlined' : 'filled'}
+        variant={offersStudyNext || questionIds.length > 0 ? 'outlined' : 'filled'}
         label={commonStrings.goHome}
         onPress={goHome}
       />

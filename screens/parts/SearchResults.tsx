@@ -1,4 +1,4 @@
-import { memo, useRef } from 'react';
+import { memo, type RefObject } from 'react';
 
 import { ListCard } from '../../components/Card';
 import { EmptyNotice } from '../../components/EmptyNotice';
@@ -20,12 +20,16 @@ const KIND_ICONS: Record<SearchKind, GlyphName> = {
   card: 'albums-outline',
 };
 
-type SearchResultsProps = { query: string; search: TextSearch<StudyDocument> };
+type SearchResultsProps = {
+  query: string;
+  search: TextSearch<StudyDocument>;
+  /** The questions whose answer was opened from any search on this screen. */
+  openedQuestionIds: RefObject<Set<string>>;
+};
 
-export const SearchResults = memo(function SearchResults({ query, search }: SearchResultsProps) {
+export const SearchResults = memo(function SearchResults({ query, search, openedQuestionIds }: SearchResultsProps) {
   const navigation = useAppNavigation();
   const { launchSet, replaceDialog } = useSetLauncher();
-  const openedQuestionIds = useRef(new Set<string>());
 
   if (query.length > MAX_QUERY_LENGTH) {
     return (

@@ -14,6 +14,7 @@ import { learnStrings } from '../../i18n/learn';
 import { practiceStrings } from '../../i18n/practice';
 import { ALL_TOPICS, listScopeQuestions, listTestTopics, type ScopeId } from '../../study/bank';
 import { QUESTION_FILTERS, type QuestionFilter } from '../../study/learner';
+import { listTestsChosenFirst } from '../../study/settings';
 import { filterQuestions, getScopeStatistics } from '../../study/statistics';
 
 const FILTER_CHOICES = QUESTION_FILTERS.map((value) => ({
@@ -62,7 +63,7 @@ export function TopicGroups() {
           />
         </ListCard>
       )}
-      {bank.tests.map((test) => (
+      {listTestsChosenFirst(bank, learner.settings).map((test) => (
         <ListCard key={test.id}>
           <TestHeading name={test.name} actionLabel={practiceStrings.wholeTest} onPress={() => openSetup(test.id)} />
           {listTestTopics(bank, test.id).map((topic) => (

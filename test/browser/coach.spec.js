@@ -114,6 +114,28 @@ test.describe('a retaker who picks Air Brakes', () => {
     await app.getButton('Done').click();
   });
 
+  test('gets unseen Air Brakes questions from the button beside the plan', async ({ app }) => {
+    await app.getButton('Answer new questions').click();
+    await app.expectPosition('Question 1 of 10');
+
+    expect((await app.getCurrentQuestion()).testId).toBe('AB');
+  });
+
+  test('finds the Air Brakes topics first in Practice', async ({ app, page }) => {
+    await app.openDrawerEntry('Practice');
+
+    await expect(page.getByTestId(/^topic-/).first()).toContainText('Air Brake Parts');
+  });
+
+  test('goes from the summary of a Study next set straight to another', async ({ app }) => {
+    await startStudyNext(app);
+    await app.answerQuestions({ correctCount: 10 });
+    await app.passTapGuard();
+    await app.getButton('Study next').click();
+
+    await app.expectPosition('Question 1 of 10');
+  });
+
   test('gets only Air Brakes in Study next', async ({ app }) => {
     const questions = await startStudyNext(app);
 

@@ -1,4 +1,4 @@
-/** Each method takes one step on an AppDriver. A step that answers nothing ends the session. */
+/** Each method takes one step on an SimulationDriver. A step that answers nothing ends the session. */
 import { EVIDENCE_GAP_MS, getLatestAttempt } from '../../study/attempts';
 import { DEFAULT_SET_SIZE } from '../../study/practice';
 import { filterQuestions } from '../../study/statistics';

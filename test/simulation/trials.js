@@ -1,18 +1,15 @@
 /** A trial follows one seeded learner and returns its outcome as plain data. */
 import { millisecondsInDay } from 'date-fns/constants';
 
-import { bankContent } from '../../content/bankContent';
-import { createBank } from '../../study/bank';
 import { drawExamQuestions, getPassCount, listExamPool } from '../../study/examFormat';
-import { estimateReadiness } from '../../study/readiness';
+import { getReadiness } from '../../study/readiness';
 import { countMatches, createRange } from '../../utils/collections';
 import { createSeededRandom } from '../standIns/seededRandom';
-import { AppDriver } from './appDriver';
+import { bank } from '../support/bank';
+import { SimulationDriver } from './simulationDriver';
 import { createMemory, sortByFamiliarity } from './learnerMemory';
 import { drawTraits } from './learnerTraits';
 import { runSchedule } from './schedule';
-
-const bank = createBank(bankContent);
 
 /** Fresh tests per learner. Their pass rate estimates the learner's probability of passing one. */
 const FRESH_TEST_COUNT = 40;
@@ -41,7 +38,7 @@ function createSubject({ seed, traitRanges, testIds }) {
   if (traits.trueScore) traits.slipRate = Math.min(traits.slipRate, (1 - traits.trueScore) / 2);
 
   const memory = createMemory(bank, traits, random);
-  const driver = new AppDriver({ bank, testIds, memory, random });
+  const driver = new SimulationDriver({ bank, testIds, memory, random });
   const questions = sortByFamiliarity(bank, driver.questions, traits, random);
   if (traits.trueScore) addKnowledgeUpTo(memory, questions, traits);
   else questions.slice(0, Math.round(traits.knownShare * questions.length)).forEach(memory.addPriorKnowledge);
@@ -49,8 +46,8 @@ function createSubject({ seed, traitRanges, testIds }) {
   return { driver, traits, scheduleRandom: createSeededRandom(`${seed}-schedule`) };
 }
 
-function getReadiness({ learner, testIds, context }) {
-  return estimateReadiness(learner.attempts, bank, testIds[0], context.now);
+function readReadiness({ learner, testIds, context }) {
+  return getReadiness(learner, bank, testIds[0], context.now);
 }
 
 function measureNextDayPassRate({ memory, testIds, time, random }) {
@@ -67,7 +64,7 @@ export function studyUntilReady(setup) {
   const subject = createSubject(setup);
   const { driver } = subject;
   for (const day of runSchedule(subject, setup.studyMethod, setup.dayCount)) {
-    if (getReadiness(driver).level === 'ready') {
+    if (readReadiness(driver).level === 'ready') {
       const trueScore = driver.memory.getTrueScore(setup.testIds[0], driver.time);
       return { isReady: true, day, trueScore, passRate: measureNextDayPassRate(driver) };
     }
@@ -83,7 +80,7 @@ export function studyUntilAllSeen(setup) {
   while (driver.questions.some(({ id }) => !(id in driver.learner.attempts))) {
     if (steps.next().done) return { isReady: false };
   }
-  return { isReady: getReadiness(driver).level === 'ready' };
+  return { isReady: readReadiness(driver).level === 'ready' };
 }
 
 /** Pairs the true score with the range at every step that shows one. */
@@ -91,7 +88,7 @@ export function recordScoreRanges(setup) {
   const subject = createSubject(setup);
   const { driver } = subject;
   return Array.from(runSchedule(subject, setup.studyMethod, setup.dayCount), () => ({
-    scoreRange: getReadiness(driver).scoreRange,
+    scoreRange: readReadiness(driver).scoreRange,
     truePercent: Math.round(100 * driver.memory.getTrueScore(setup.testIds[0], driver.time)),
   })).filter(({ scoreRange }) => scoreRange !== null);
 }

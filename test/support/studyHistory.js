@@ -59,7 +59,7 @@ function applyRuleBatch(learner, context, clock, recordIds, play) {
 }
 
 /** Returns the study actions of a learner whose accuracy on a question rises each time they answer it. */
-function createStudent({ dispatch, getLearner, clock }, options) {
+function createLearnerActions({ dispatch, getLearner, clock }, options) {
   const { bank, seed, initialAccuracy = 0.62, finalAccuracy = 0.96, onEvent } = options;
   const random = createSeededRandom(`choices-${seed}`);
   const answerCounts = new Map();
@@ -165,7 +165,7 @@ function createStudent({ dispatch, getLearner, clock }, options) {
 export function* playStudyHistory(app, options) {
   const { bank, endDate, dayCount, answerCount, examCount = 0, examDelayMs = 0, cardsPerDay = 30 } = options;
   const { openSetAnswerCount = 0, openExamAnswerCount = 0, settings = {} } = options;
-  const student = createStudent(app, options);
+  const learnerActions = createLearnerActions(app, options);
   const countBeforeDay = (total, dayIndex) => Math.floor((total * dayIndex) / dayCount);
   app.dispatch(updateSettings, { disclaimerAck: true, contentVersion: bank.version, ...settings });
 
@@ -176,17 +176,17 @@ export function* playStudyHistory(app, options) {
       cardsPerDay + dayAnswerCount + examIndexes.length * EXAM_LENGTHS.GK + openSetAnswerCount + openExamAnswerCount;
     const remainingDayCount = dayCount - 1 - dayIndex;
 
-    student.beginDay(subDays(endDate, remainingDayCount) - examDelayMs, maxStepCount);
-    student.reviewCards(cardsPerDay);
+    learnerActions.beginDay(subDays(endDate, remainingDayCount) - examDelayMs, maxStepCount);
+    learnerActions.reviewCards(cardsPerDay);
     for (let remainingCount = dayAnswerCount; remainingCount > 0; remainingCount -= SET_SIZE) {
-      student.practiceSet(Math.min(SET_SIZE, remainingCount));
+      learnerActions.practiceSet(Math.min(SET_SIZE, remainingCount));
     }
     app.clock.advanceTime(examDelayMs);
-    for (const examIndex of examIndexes) student.takeExam(EXAM_ROTATION[examIndex % EXAM_ROTATION.length]);
+    for (const examIndex of examIndexes) learnerActions.takeExam(EXAM_ROTATION[examIndex % EXAM_ROTATION.length]);
     app.dispatch(markBadgesCelebrated);
 
-    if (remainingDayCount === 0 && openSetAnswerCount > 0) student.practiceSet(SET_SIZE, openSetAnswerCount);
-    if (remainingDayCount === 0 && openExamAnswerCount > 0) student.answerExam('GK', openExamAnswerCount);
+    if (remainingDayCount === 0 && openSetAnswerCount > 0) learnerActions.practiceSet(SET_SIZE, openSetAnswerCount);
+    if (remainingDayCount === 0 && openExamAnswerCount > 0) learnerActions.answerExam('GK', openExamAnswerCount);
     yield dayIndex;
   }
 }

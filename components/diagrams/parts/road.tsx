@@ -1,7 +1,7 @@
 import { CANVAS_WIDTH } from './Canvas';
 import { Box, Disc, Group, Shape, type Placement } from './shapes';
 
-export const LANE_WIDTH = 26;
+const LANE_WIDTH = 26;
 const SHOULDER_WIDTH = 24;
 const MARKING_WIDTH = 1.3;
 

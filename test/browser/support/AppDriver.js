@@ -1,19 +1,17 @@
 import { expect } from '@playwright/test';
 import { addHours } from 'date-fns/addHours';
 
-import { bankContent } from '../../../content/bankContent';
+import { TAP_GUARD_MS } from '../../../constants/tokens';
 import { createLearnerReader } from '../../../stores/learnerReader';
-import { createBank } from '../../../study/bank';
 import { createEmptyLearner } from '../../../study/learner';
 import { readBrowserEntries, writeBrowserEntries } from '../../support/browserStorage';
 import { createStoredEntries } from '../../support/storedEntries';
+import { bank, getOptionIndex } from '../../support/bank';
 
-export const bank = createBank(bankContent);
+export { bank };
 
 /** Thursday noon in the suite's time zone. */
 export const START_TIME = new Date('2027-01-07T12:00:00-06:00');
-
-const TAP_GUARD_MS = 300;
 
 export function createAcknowledgedLearner(settings = {}) {
   const learner = createEmptyLearner();
@@ -178,7 +176,7 @@ export class AppDriver {
   /** Answers the practice or exam question on screen. */
   async chooseAnswer({ isCorrect }) {
     const question = await this.getCurrentQuestion();
-    const chosenIndex = isCorrect ? question.correctIndex : (question.correctIndex + 1) % question.options.length;
+    const chosenIndex = getOptionIndex(question, isCorrect);
     await this.passTapGuard();
     await this.getOption(question.options[chosenIndex]).click();
     return { question, chosenIndex };

@@ -3,22 +3,19 @@ import { act, fireEvent, render, screen } from '@testing-library/react-native';
 import { DeviceEventEmitter, Modal } from 'react-native';
 
 import { createApp } from '../../../App';
-import { bankContent } from '../../../content/bankContent';
 import { contentLoaders } from '../../../content/contentLoaders';
 import { commonStrings } from '../../../i18n/common';
 import { DrawerMenu } from '../../../navigation/DrawerMenu';
 import { ScreenBoundary } from '../../../navigation/ScreenBoundary';
-import { createBank } from '../../../study/bank';
 import { createClockStandIn } from '../../standIns/clock';
 import { createStandInServices } from '../../standIns/services';
 import { createStorageStandIn } from '../../standIns/storage';
 import { createStoredEntries } from '../../support/storedEntries';
 import { generateStudyHistory } from '../../support/studyHistory';
+import { bank, getOptionIndex } from '../../support/bank';
 
 /** Longer than the tap guard and the preload delay. */
 const ACTION_INTERVAL_MS = 500;
-
-const bank = createBank(bankContent);
 
 /** Has a submitted exam, a set open on its last question and an open exam. */
 export const activeLearner = generateStudyHistory({
@@ -107,7 +104,7 @@ export function getCurrentQuestion() {
 /** Answers the practice or exam question on screen. */
 export function chooseAnswer({ isCorrect }) {
   const { options, correctIndex } = getCurrentQuestion();
-  const text = options[isCorrect ? correctIndex : (correctIndex + 1) % options.length];
+  const text = options[getOptionIndex({ correctIndex, options }, isCorrect)];
   // A trade word in the stem, which precedes the options, can have the same text.
   return pressElement(screen.getAllByText(text).at(-1));
 }

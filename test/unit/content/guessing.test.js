@@ -1,11 +1,9 @@
-import { bankContent } from '../../../content/bankContent';
-import { createBank, listScopeQuestions, TEST_IDS } from '../../../study/bank';
+import { listScopeQuestions, TEST_IDS } from '../../../study/bank';
 import { sumValues } from '../../../utils/collections';
+import { bank } from '../../support/bank';
 
 const MAX_POINTS_FROM_CHANCE = 5;
 const ABSOLUTE_WORD_PATTERN = /\b(always|never|only)\b/i;
-
-const bank = createBank(bankContent);
 
 function selectAllOptions(options) {
   return options;

@@ -93,3 +93,11 @@ describeInEachZone(() => {
     });
   });
 });
+
+test.each([
+  [30, 'finalDays'],
+  [31, 'tooShort'],
+])('%i unseen questions two days before the test give %s', (unseenCount, kind) => {
+  driver.dispatch(updateSettings, { testDate: '2027-01-09' });
+  expect(getPlan(bank.questions.slice(0, unseenCount))).toEqual({ kind, daysLeft: 2, unseenCount });
+});

@@ -1,14 +1,15 @@
 import { bankContent } from '../../../../content/bankContent';
 import { createStartupStore } from '../../../../stores/startupStore';
-import { createBank, getQuestion } from '../../../../study/bank';
+import { getQuestion } from '../../../../study/bank';
 import { answerQuestion, findActiveSet, toggleBookmark } from '../../../../study/practice';
 import { createClockStandIn } from '../../../standIns/clock';
 import { createStandInServices } from '../../../standIns/services';
 import { createStorageStandIn } from '../../../standIns/storage';
 import { createStoredEntries } from '../../../support/storedEntries';
 import { generateStudyHistory } from '../../../support/studyHistory';
+import { bank } from '../../../support/bank';
 
-export const bank = createBank(bankContent);
+export { bank };
 
 function createSampleLearner() {
   const now = createClockStandIn().getNow();

@@ -110,6 +110,6 @@ const PLANNERS = PLANNER_WEIGHTS.flatMap(([planAction, weight]) => Array(weight)
  * Returns a random action: `call` is the argument list for `dispatch`, and `updateLedger`, if present, applies the
  * specified XP awards without using the app's rules.
  */
-export function planRandomAction(situation) {
-  return pickItem(PLANNERS, situation.random)(situation);
+export function planRandomAction(actionContext) {
+  return pickItem(PLANNERS, actionContext.random)(actionContext);
 }

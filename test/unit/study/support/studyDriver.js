@@ -1,7 +1,6 @@
-import { bankContent } from '../../../../content/bankContent';
 import { getDayActivity } from '../../../../study/activity';
 import { awardBadges } from '../../../../study/badges';
-import { ALL_TOPICS, createBank, getQuestion } from '../../../../study/bank';
+import { ALL_TOPICS, getQuestion } from '../../../../study/bank';
 import { toDay } from '../../../../study/day';
 import { getDeckStatus, rateCard } from '../../../../study/deck';
 import { chooseExamAnswer, findOpenExam, goToExamQuestion, startExam, submitExam } from '../../../../study/exam';
@@ -10,19 +9,16 @@ import { advanceSet, answerQuestion, findActiveSet, startSet } from '../../../..
 import { filterQuestions } from '../../../../study/statistics';
 import { getCurrentStreak } from '../../../../study/streak';
 import { createSeededRandom } from '../../../standIns/seededRandom';
+import { bank, getOptionIndex } from '../../../support/bank';
 
-export const bank = createBank(bankContent);
+export { bank };
 
 export function listIds(items) {
   return items.map((item) => item.id);
 }
 
 export function getWrongIndex(question) {
-  return (question.correctIndex + 1) % question.options.length;
-}
-
-function getOptionIndex(question, isCorrect) {
-  return isCorrect ? question.correctIndex : getWrongIndex(question);
+  return getOptionIndex(question, false);
 }
 
 function freezeRecursively(value) {

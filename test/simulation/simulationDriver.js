@@ -2,12 +2,13 @@ import { getQuestion } from '../../study/bank';
 import { chooseExamAnswer, findOpenExam, goToExamQuestion, startExam, submitExam } from '../../study/exam';
 import { createEmptyLearner } from '../../study/learner';
 import { advanceSet, answerQuestion, findActiveSet, startSet } from '../../study/practice';
+import { getOptionIndex } from '../support/bank';
 import { drawUniform } from './learnerTraits';
 
 const ANSWER_DURATION_RANGE_MS = [25_000, 70_000];
 
 /** Answers sets and exams from `memory` through the app's own rules, on a simulated clock. */
-export class AppDriver {
+export class SimulationDriver {
   learner = createEmptyLearner();
   time = 0;
   answerCount = 0;
@@ -55,6 +56,6 @@ export class AppDriver {
     this.time += drawUniform(ANSWER_DURATION_RANGE_MS, this.random);
     this.answerCount += 1;
     const isCorrect = this.random.nextFloat() < this.memory.getBankProbability(question, this.time);
-    return isCorrect ? question.correctIndex : (question.correctIndex + 1) % question.options.length;
+    return getOptionIndex(question, isCorrect);
   }
 }
