@@ -4,3 +4,15 @@ import { type ReactNode, useDeferredValue } from 'react';
 export function Deferred({ children }: { children: ReactNode }) {
   return useDeferredValue(true, false) ? children : null;
 }
+
+type DeferredTailProps = { firstPaintCount: number; children: ReactNode[] };
+
+/** Renders the first `firstPaintCount` children at once and defers the rest. */
+export function DeferredTail({ firstPaintCount, children }: DeferredTailProps) {
+  return (
+    <>
+      {children.slice(0, firstPaintCount)}
+      <Deferred>{children.slice(firstPaintCount)}</Deferred>
+    </>
+  );
+}

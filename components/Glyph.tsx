@@ -1,4 +1,5 @@
 import createIconSet from '@expo/vector-icons/createIconSet';
+import { memo } from 'react';
 
 import glyphMap from '../assets/fonts/glyphMap.json';
 import { FONT_FILES, ICON_FONT_FAMILY } from '../constants/fontFiles';
@@ -11,6 +12,6 @@ const Ionicons = createIconSet(glyphMap, ICON_FONT_FAMILY, FONT_FILES[ICON_FONT_
 type GlyphProps = { name: GlyphName; size?: number; tone?: TextTone };
 
 /** A decorative icon, hidden from screen readers. */
-export function Glyph({ name, size = 20, tone = 'ink' }: GlyphProps) {
+export const Glyph = memo(function Glyph({ name, size = 20, tone = 'ink' }: GlyphProps) {
   return <Ionicons name={name} size={size} color={usePalette()[tone]} aria-hidden />;
-}
+});

@@ -1,3 +1,5 @@
+import { memo } from 'react';
+
 import { commonStrings } from '../i18n/common';
 import { Column, Row } from './Layout';
 import { Meter } from './Meter';
@@ -10,7 +12,7 @@ type PositionMeterProps = {
   describePosition: (position: number, count: number) => string;
 };
 
-export function PositionMeter({ position, count, describePosition }: PositionMeterProps) {
+export const PositionMeter = memo(function PositionMeter({ position, count, describePosition }: PositionMeterProps) {
   return (
     <Row>
       <Column isFlexible>
@@ -21,4 +23,4 @@ export function PositionMeter({ position, count, describePosition }: PositionMet
       </Typography>
     </Row>
   );
-}
+});

@@ -7,11 +7,12 @@ import { useWindowLayout } from './windowLayout';
 
 type TextFieldProps = Omit<TextInputProps, 'style' | 'onFocus' | 'onBlur'> & {
   label: string;
+  onFocus?: () => void;
   leading?: ReactNode;
   trailing?: ReactNode;
 };
 
-export function TextField({ label, leading, trailing, placeholder, ...inputProps }: TextFieldProps) {
+export function TextField({ label, onFocus, leading, trailing, placeholder, ...inputProps }: TextFieldProps) {
   const styles = useStyles();
   const [isFocused, setIsFocused] = useState(false);
   // A placeholder cannot wrap, so under large text the shorter label replaces it.
@@ -25,7 +26,10 @@ export function TextField({ label, leading, trailing, placeholder, ...inputProps
         autoComplete="off"
         placeholder={fittedPlaceholder}
         placeholderTextColor={usePalette().secondary}
-        onFocus={() => setIsFocused(true)}
+        onFocus={() => {
+          setIsFocused(true);
+          onFocus?.();
+        }}
         onBlur={() => setIsFocused(false)}
         style={styles.input}
         {...inputProps}

@@ -1,4 +1,4 @@
-import type { Ref } from 'react';
+import { memo, type Ref } from 'react';
 import { StyleSheet, Text, type TextProps } from 'react-native';
 
 import type { Tone } from '../constants/palette';
@@ -19,7 +19,7 @@ export type TypographyProps = TextProps & {
   ref?: Ref<Text>;
 };
 
-export function Typography({
+export const Typography = memo(function Typography({
   variant = 'body',
   tone = 'ink',
   isCentered,
@@ -37,7 +37,7 @@ export function Typography({
       {...textProps}
     />
   );
-}
+});
 
 const variantStyles = StyleSheet.create(TEXT_VARIANTS);
 

@@ -15,7 +15,10 @@ export function useLearner(): { learner: Learner; now: Date; today: Day } {
     (notify: () => void) => {
       const removeFocusListener = navigation.addListener('focus', notify);
       const unsubscribe = learnerStore.subscribe(() => {
-        if (navigation.isFocused()) notify();
+        // Checked after the tap's handler ends, so that a screen that commits and then navigates away skips a render.
+        queueMicrotask(() => {
+          if (navigation.isFocused()) notify();
+        });
       });
       return () => {
         removeFocusListener();

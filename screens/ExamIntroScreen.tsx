@@ -2,6 +2,7 @@ import { useState } from 'react';
 import { View } from 'react-native';
 
 import { Card, ListCard } from '../components/Card';
+import { Deferred } from '../components/Deferred';
 import { Dialog } from '../components/Dialog';
 import { FactCell } from '../components/FactCell';
 import { Glyph } from '../components/Glyph';
@@ -93,14 +94,16 @@ export function ExamIntroScreen({ route }: { route: { params: DrawerRoutes['Exam
         <FactCell icon="time-outline" label={examStrings.facts.timeLimit} value={examStrings.noTimeLimit} />
         <FactCell icon="bulb-outline" label={examStrings.facts.feedback} value={examStrings.feedbackAtEnd} />
       </Grid>
-      <SectionTitle title={examStrings.rulesTitle} />
-      <Card>
-        {examStrings.rules(examLength, getScopeName(bank, testId)).map((rule, index) => (
-          <NumberedItem key={rule} number={index + 1}>
-            <Typography>{rule}</Typography>
-          </NumberedItem>
-        ))}
-      </Card>
+      <Deferred>
+        <SectionTitle title={examStrings.rulesTitle} />
+        <Card>
+          {examStrings.rules(examLength, getScopeName(bank, testId)).map((rule, index) => (
+            <NumberedItem key={rule} number={index + 1}>
+              <Typography>{rule}</Typography>
+            </NumberedItem>
+          ))}
+        </Card>
+      </Deferred>
 
       {openExam && isAskingToDiscard && (
         <Dialog

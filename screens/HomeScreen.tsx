@@ -3,6 +3,7 @@ import type { ScrollView } from 'react-native';
 
 import { Card } from '../components/Card';
 import { ChipButton } from '../components/ChipButton';
+import { Deferred } from '../components/Deferred';
 import { FigureStrip } from '../components/FigureStrip';
 import { Grid } from '../components/Grid';
 import { Column, Row } from '../components/Layout';
@@ -153,13 +154,15 @@ export function HomeScreen() {
         />
       </Grid>
 
-      <ReadinessList testIds={settings.testIds} />
-      {lastExam && (
-        <>
-          <SectionTitle title={homeStrings.lastResult} />
-          <ExamHistoryList exams={[lastExam]} />
-        </>
-      )}
+      <Deferred>
+        <ReadinessList testIds={settings.testIds} />
+        {lastExam && (
+          <>
+            <SectionTitle title={homeStrings.lastResult} />
+            <ExamHistoryList exams={[lastExam]} />
+          </>
+        )}
+      </Deferred>
       {replaceDialog}
     </Page>
   );

@@ -1,5 +1,6 @@
 import { ListCard } from '../components/Card';
 import { ChoiceGroup } from '../components/ChoiceGroup';
+import { Deferred } from '../components/Deferred';
 import { ListRow } from '../components/ListRow';
 import { SectionTitle } from '../components/SectionTitle';
 import { Toggle } from '../components/Toggle';
@@ -57,29 +58,29 @@ export function SettingsScreen() {
           onPress={() => dispatch(updateSettings, { sound: !settings.sound })}
         />
       </ListCard>
-
       <ProgressSettings />
-
-      <SectionTitle title={settingsStrings.about} />
-      <ListCard>
-        <ListRow
-          icon="shield-checkmark-outline"
-          title={disclaimerStrings.title}
-          caption={settingsStrings.disclaimerCaption}
-          onPress={() => navigation.navigate('Disclaimer')}
-        />
-        <ListRow
-          icon="library-outline"
-          title={settingsStrings.sources}
-          caption={settingsStrings.sourcesCaption}
-          onPress={() => navigation.navigate('Sources')}
-        />
-        <ListRow
-          icon="information-circle-outline"
-          title={settingsStrings.contentVersion}
-          caption={settings.contentVersion}
-        />
-      </ListCard>
+      <Deferred>
+        <SectionTitle title={settingsStrings.about} />
+        <ListCard>
+          <ListRow
+            icon="shield-checkmark-outline"
+            title={disclaimerStrings.title}
+            caption={settingsStrings.disclaimerCaption}
+            onPress={() => navigation.navigate('Disclaimer')}
+          />
+          <ListRow
+            icon="library-outline"
+            title={settingsStrings.sources}
+            caption={settingsStrings.sourcesCaption}
+            onPress={() => navigation.navigate('Sources')}
+          />
+          <ListRow
+            icon="information-circle-outline"
+            title={settingsStrings.contentVersion}
+            caption={settings.contentVersion}
+          />
+        </ListCard>
+      </Deferred>{' '}
     </Page>
   );
 }

@@ -1,5 +1,5 @@
 import { ChipButton } from '../components/ChipButton';
-import { Deferred } from '../components/Deferred';
+import { DeferredTail } from '../components/Deferred';
 import { Column, Row } from '../components/Layout';
 import { SectionTitle } from '../components/SectionTitle';
 import { Typography } from '../components/Typography';
@@ -41,8 +41,7 @@ export function TermListScreen() {
   return (
     <Page title={learnStrings.terms}>
       <Typography tone="secondary">{learnStrings.termsHint}</Typography>
-      {groups.slice(0, FIRST_PAINT_COUNT)}
-      <Deferred>{groups.slice(FIRST_PAINT_COUNT)}</Deferred>
+      <DeferredTail firstPaintCount={FIRST_PAINT_COUNT}>{groups}</DeferredTail>
     </Page>
   );
 }

@@ -12,7 +12,7 @@ import { SearchResults } from './parts/SearchResults';
 import { TopicGroups } from './parts/TopicGroups';
 
 export function TopicListScreen() {
-  const search = useSearch();
+  const { value: search, load: buildSearchIndex } = useSearch();
   const [input, setInput] = useState('');
   const query = useDeferredValue(input.trim());
   const openedQuestionIds = useRef(new Set<string>());
@@ -29,6 +29,7 @@ export function TopicListScreen() {
         placeholder={searchStrings.placeholder}
         value={input}
         onChangeText={setInput}
+        onFocus={buildSearchIndex}
         autoCapitalize="none"
         enterKeyHint="search"
         leading={<Glyph name="search" tone="secondary" />}

@@ -1,5 +1,5 @@
 import { Card } from '../../components/Card';
-import { Deferred } from '../../components/Deferred';
+import { DeferredTail } from '../../components/Deferred';
 import { DiagramFigure } from '../../components/DiagramFigure';
 import { BulletItem } from '../../components/TextList';
 import { Typography } from '../../components/Typography';
@@ -37,10 +37,5 @@ function ReadingCard({ section }: { section: ReadingSection }) {
 
 export function ReadingSections({ sections }: { sections: ReadingSection[] }) {
   const cards = sections.map((section) => <ReadingCard key={section.heading} section={section} />);
-  return (
-    <>
-      {cards.slice(0, FIRST_PAINT_COUNT)}
-      <Deferred>{cards.slice(FIRST_PAINT_COUNT)}</Deferred>
-    </>
-  );
+  return <DeferredTail firstPaintCount={FIRST_PAINT_COUNT}>{cards}</DeferredTail>;
 }

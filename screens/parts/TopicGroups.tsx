@@ -2,6 +2,7 @@ import { useState } from 'react';
 
 import { ListCard } from '../../components/Card';
 import { ChoiceGroup } from '../../components/ChoiceGroup';
+import { DeferredTail } from '../../components/Deferred';
 import { ListRow } from '../../components/ListRow';
 import { TestHeading } from '../../components/TestHeading';
 import { TopicRow } from '../../components/TopicRow';
@@ -63,21 +64,23 @@ export function TopicGroups() {
           />
         </ListCard>
       )}
-      {listTestsChosenFirst(bank, learner.settings).map((test) => (
-        <ListCard key={test.id}>
-          <TestHeading name={test.name} actionLabel={practiceStrings.wholeTest} onPress={() => openSetup(test.id)} />
-          {listTestTopics(bank, test.id).map((topic) => (
-            <TopicRow
-              key={topic.id}
-              topic={topic}
-              statistics={getScopeStatistics(learner.attempts, bank, topic.id)}
-              note={describeMatches(topic.id)}
-              onPress={() => openSetup(topic.id)}
-              testID={`topic-${topic.id}`}
-            />
-          ))}
-        </ListCard>
-      ))}
+      <DeferredTail firstPaintCount={1}>
+        {listTestsChosenFirst(bank, learner.settings).map((test) => (
+          <ListCard key={test.id}>
+            <TestHeading name={test.name} actionLabel={practiceStrings.wholeTest} onPress={() => openSetup(test.id)} />
+            {listTestTopics(bank, test.id).map((topic) => (
+              <TopicRow
+                key={topic.id}
+                topic={topic}
+                statistics={getScopeStatistics(learner.attempts, bank, topic.id)}
+                note={describeMatches(topic.id)}
+                onPress={() => openSetup(topic.id)}
+                testID={`topic-${topic.id}`}
+              />
+            ))}
+          </ListCard>
+        ))}
+      </DeferredTail>
     </>
   );
 }

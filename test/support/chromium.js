@@ -9,6 +9,23 @@ const MACOS_PATHS = [
 const WINDOWS_ROOT_VARIABLES = ['LOCALAPPDATA', 'PROGRAMFILES', 'PROGRAMFILES(X86)'];
 const WINDOWS_RELATIVE_PATHS = ['Chromium/Application/chrome.exe', 'Google/Chrome/Application/chrome.exe'];
 
+const DISABLED_FEATURES = [
+  // The address bar's popups would take over a second of CPU time in every new browser context.
+  'WebUIOmniboxPopup',
+  'WebUIOmniboxAimPopup',
+  // The flag replaces Playwright's own list, so its network and stability entries are repeated here.
+  'AimEnabled',
+  'AvoidUnnecessaryBeforeUnloadCheckSync',
+  'DestroyProfileOnBrowserClose',
+  'HttpsUpgrades',
+  'LensOverlay',
+  'MediaRouter',
+  'NetworkTimeServiceQuerying',
+  'OptimizationHints',
+  'PaintHolding',
+  'PreconnectToSearch',
+];
+
 function joinPaths(directories, relativePaths) {
   return relativePaths.flatMap((relativePath) =>
     directories.filter(Boolean).map((directory) => join(directory, relativePath)),
@@ -41,5 +58,5 @@ function findChromiumPath() {
 /** Playwright launch options for the installed browser, so that no browser download is needed. */
 export const chromiumLaunchOptions = {
   executablePath: findChromiumPath(),
-  args: ['--disable-background-networking'],
+  args: ['--disable-background-networking', `--disable-features=${DISABLED_FEATURES.join(',')}`],
 };
