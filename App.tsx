@@ -22,6 +22,7 @@ import { createStartupStore, type StartupState } from './stores/startupStore';
 import type { ContentLoaders } from './study/lessons';
 import { ignoreError } from './utils/ignoreError';
 import { createLazyResource } from './utils/lazyResource';
+import { watchReducedMotion } from './utils/reducedMotion';
 
 type Dependencies = Omit<AppContextValue, 'bank' | 'learnerStore'>;
 
@@ -67,6 +68,7 @@ function StartGate({ startup, dependencies }: { startup: StartupState; dependenc
 /** Starts loading the fonts, content and saved progress, and returns the root component. */
 export function createApp(services: Services, contentLoaders: ContentLoaders): ComponentType {
   void preventAutoHideAsync();
+  watchReducedMotion();
 
   const startupStore = createStartupStore(services, contentLoaders.loadBankContent);
   void startupStore.getState().start();

@@ -1,13 +1,7 @@
 import { type ReactNode, useEffect, useState } from 'react';
-import {
-  AccessibilityInfo,
-  Animated,
-  Easing,
-  Platform,
-  type StyleProp,
-  StyleSheet,
-  type ViewStyle,
-} from 'react-native';
+import { Animated, Easing, Platform, type StyleProp, StyleSheet, type ViewStyle } from 'react-native';
+
+import { isMotionReduced } from '../utils/reducedMotion';
 import { useWindowLayout } from './windowLayout';
 
 const TIMINGS = {
@@ -15,17 +9,11 @@ const TIMINGS = {
   pop: { duration: 600, delay: 200, easing: Easing.out(Easing.back(3)) },
 };
 
-// The setting can only be read asynchronously. It is cached so that the first frame already honours it.
-let isMotionReduced = true;
-const setMotionReduced = (isReduced: boolean) => (isMotionReduced = isReduced);
-void AccessibilityInfo.isReduceMotionEnabled().then(setMotionReduced);
-AccessibilityInfo.addEventListener('reduceMotionChanged', setMotionReduced);
-
 type EntranceProps = { motion: keyof typeof TIMINGS; style?: StyleProp<ViewStyle>; children: ReactNode };
 
 /** Animates its children in once, on mount, unless the system asks for reduced motion. */
 export function Entrance({ motion, style, children }: EntranceProps) {
-  const [progress] = useState(() => new Animated.Value(isMotionReduced ? 1 : 0));
+  const [progress] = useState(() => new Animated.Value(isMotionReduced() ? 1 : 0));
 
   useEffect(() => {
     const animation = Animated.timing(progress, {
@@ -33,7 +21,7 @@ export function Entrance({ motion, style, children }: EntranceProps) {
       toValue: 1,
       useNativeDriver: Platform.OS !== 'web',
     });
-    if (!isMotionReduced) animation.start();
+    if (!isMotionReduced()) animation.start();
     return () => animation.stop();
   }, [motion, progress]);
 

@@ -1,8 +1,9 @@
 import { useEffect, useRef } from 'react';
-import { AccessibilityInfo, type LayoutChangeEvent, type ScrollView, type Text } from 'react-native';
+import { type LayoutChangeEvent, type ScrollView, type Text } from 'react-native';
 
 import { SPACE } from '../constants/tokens';
 import { moveFocus } from '../utils/moveFocus';
+import { isMotionReduced } from '../utils/reducedMotion';
 
 /** The largest share of the viewport that stays with the marked options when the explanation scrolls in. */
 const MAX_OPTIONS_VIEWPORT_SHARE = 0.68;
@@ -27,14 +28,13 @@ export function useQuestionScroll(questionId: string) {
     optionsHeight.current = nativeEvent.layout.height + 2 * SPACE.md;
   }
 
-  async function revealExplanation({ nativeEvent }: LayoutChangeEvent): Promise<void> {
+  function revealExplanation({ nativeEvent }: LayoutChangeEvent): void {
     const { y: top, height } = nativeEvent.layout;
-    const isMotionReduced = await AccessibilityInfo.isReduceMotionEnabled();
     const y = Math.min(
       top - Math.min(optionsHeight.current, viewportHeight.current * MAX_OPTIONS_VIEWPORT_SHARE),
       top + height + SPACE.md - viewportHeight.current,
     );
-    if (y > 0) scrollRef.current?.scrollTo({ y, animated: !isMotionReduced });
+    if (y > 0) scrollRef.current?.scrollTo({ y, animated: !isMotionReduced() });
   }
 
   return { scrollRef, stemRef, measureViewport, measureOptions, revealExplanation };

@@ -212,6 +212,7 @@ export class AppDriver {
 
   async submitExam() {
     await this.page.getByTestId('submit').click();
+    await this.passTapGuard();
     await this.page.getByTestId('confirm').click();
   }
 
