@@ -10,6 +10,7 @@ const FILLER_TOKEN_SET = new Set(FILLER_WORDS.map(stripPlural));
 const PARTS_BY_COMPOUND_STEM = new Map(
   COMPOUND_WORDS.map((compound) => [stemToken(compound.replace(' ', '')), compound.split(' ')]),
 );
+const COMPOUND_FIRST_PARTS = new Set([...PARTS_BY_COMPOUND_STEM.values()].map(([firstPart]) => firstPart));
 const SYNONYMS_BY_WORD = new Map([
   ...Object.entries(SYNONYMS),
   ...NUMBER_NAMES.flatMap((name, value): [string, string[]][] => [
@@ -51,7 +52,7 @@ function splitCompound(word: string): string[] {
 
 /** Returns the joined form of the compound that ends at `words[index]`, if there is one. */
 function findCompound(words: string[], index: number): string | undefined {
-  if (index === 0) return undefined;
+  if (!COMPOUND_FIRST_PARTS.has(words[index - 1])) return undefined;
   const joined = stripPlural(`${words[index - 1]}${words[index]}`);
   return PARTS_BY_COMPOUND_STEM.has(stemToken(joined)) ? joined : undefined;
 }

@@ -7,6 +7,7 @@ import { createTokenQuery, EDIT_DISTANCES, type EditDistance } from './tokenQuer
 export const MAX_QUERY_LENGTH = 200;
 export const PASSAGE_SEPARATOR = '\n\n';
 
+const INDEX_BATCH_SIZE = 30;
 const NAME_FIELD_BOOST = 3;
 const NAME_PREFIX_BOOST = 2;
 const EXACT_NAME_BOOST = 10;
@@ -117,6 +118,16 @@ function filterByTitle<Document extends SearchDocument>(documents: Document[], q
   return [...new Set([...leadingMatches, ...matches])];
 }
 
+/** Most tokens repeat, and stemming each occurrence would be a large share of the indexing time. */
+function createCachedTermLister(): (token: string) => string[] {
+  const termsByToken = new Map<string, string[]>();
+  return (token) => {
+    const terms = termsByToken.get(token) ?? listIndexTerms(token);
+    termsByToken.set(token, terms);
+    return terms;
+  };
+}
+
 /** Builds the index in small batches, so that it does not block input. */
 export async function createTextSearch<Document extends SearchDocument>(
   documents: Document[],
@@ -125,11 +136,11 @@ export async function createTextSearch<Document extends SearchDocument>(
   const index = new MiniSearch<Passage<Document>>({
     fields: ['names', 'text'],
     tokenize: tokenizeDocument,
-    processTerm: listIndexTerms,
+    processTerm: createCachedTermLister(),
     // `createTokenQuery` supplies finished terms.
     searchOptions: { tokenize: (term) => [term], processTerm: (term) => term, boost: { names: NAME_FIELD_BOOST } },
   });
-  await index.addAllAsync(passages);
+  await index.addAllAsync(passages, { chunkSize: INDEX_BATCH_SIZE });
   const documentsByName = SearchableMap.from(
     passages.flatMap(({ document, nameKeys }) => nameKeys.map((nameKey): [string, Document] => [nameKey, document])),
   );
