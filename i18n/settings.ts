@@ -58,7 +58,6 @@ export const sourceStrings = {
     {
       title: 'Federal regulations (49 CFR)',
       items: [
-        'Part 172: Hazardous Materials Communications',
         'Part 380: Special Training Requirements (entry-level driver training)',
         'Part 382: Controlled Substances and Alcohol Use and Testing',
         "Part 383: Commercial Driver's License Standards",

@@ -3,6 +3,7 @@ import { useNavigationState } from '@react-navigation/native';
 import type { ReactNode } from 'react';
 import { Platform } from 'react-native';
 
+import { Deferred } from '../components/Deferred';
 import { commonStrings } from '../i18n/common';
 import { HomeScreen } from '../screens/HomeScreen';
 import { deferScreen } from './deferScreen';
@@ -43,7 +44,11 @@ export function MainDrawer() {
     <Drawer.Navigator
       backBehavior={BACK_BEHAVIOR}
       screenOptions={DRAWER_OPTIONS}
-      drawerContent={(contentProps) => <DrawerMenu {...contentProps} />}
+      drawerContent={(contentProps) => (
+        <Deferred>
+          <DrawerMenu {...contentProps} />
+        </Deferred>
+      )}
       screenLayout={({ route, children }) => <SelectedEntryOnly routeName={route.name}>{children}</SelectedEntryOnly>}
     >
       {DRAWER_SCREENS.map(([name, component]) => (

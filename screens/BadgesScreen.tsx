@@ -11,8 +11,8 @@ import { getBadgeProgress } from '../study/badges';
 import { countMatches } from '../utils/collections';
 import { Page } from './parts/Page';
 
-/** Enough to fill a phone screen, and a whole number of rows at every column count. */
-const FIRST_PAINT_COUNT = 8;
+/** Most of a small phone's screen, and a whole number of rows at every column count. */
+const FIRST_PAINT_COUNT = 4;
 
 export function BadgesScreen() {
   const bank = useBank();

@@ -1,6 +1,7 @@
 import { StyleSheet } from 'react-native';
 
 import { Card, ListCard } from '../components/Card';
+import { Deferred } from '../components/Deferred';
 import { FigureStrip } from '../components/FigureStrip';
 import { IconButton } from '../components/IconButton';
 import { Column, Row } from '../components/Layout';
@@ -69,29 +70,32 @@ export function DeckScreen() {
       </ListCard>
 
       <SectionTitle title={cardStrings.topicDecks} />
-      <ListCard>
-        {topics.map((topic) => {
-          const { dueCount, newCount } = getDeckStatus(learner, bank, topic.id, today);
-          return (
-            <Row key={topic.id} gap="none" style={styles.topicDeck}>
-              <Column isFlexible>
-                <ListRow
-                  icon={getScopeIcon(topic.id)}
-                  title={topic.name}
-                  caption={cardStrings.deckCounts(dueCount, newCount)}
-                  trailing={false}
-                  onPress={() => navigation.navigate('CardReview', { deckId: topic.id })}
+      <Deferred>
+        {' '}
+        <ListCard>
+          {topics.map((topic) => {
+            const { dueCount, newCount } = getDeckStatus(learner, bank, topic.id, today);
+            return (
+              <Row key={topic.id} gap="none" style={styles.topicDeck}>
+                <Column isFlexible>
+                  <ListRow
+                    icon={getScopeIcon(topic.id)}
+                    title={topic.name}
+                    caption={cardStrings.deckCounts(dueCount, newCount)}
+                    trailing={false}
+                    onPress={() => navigation.navigate('CardReview', { deckId: topic.id })}
+                  />
+                </Column>
+                <IconButton
+                  icon="eye-outline"
+                  label={cardStrings.browseTopic(topic.name)}
+                  onPress={() => navigation.navigate('CardBrowse', { source: topic.id })}
                 />
-              </Column>
-              <IconButton
-                icon="eye-outline"
-                label={cardStrings.browseTopic(topic.name)}
-                onPress={() => navigation.navigate('CardBrowse', { source: topic.id })}
-              />
-            </Row>
-          );
-        })}
-      </ListCard>
+              </Row>
+            );
+          })}
+        </ListCard>
+      </Deferred>
     </Page>
   );
 }

@@ -73,13 +73,13 @@ export const SearchResults = memo(function SearchResults({ query, search, opened
         />
       )}
       <PagedList
-        key={query}
         items={results}
         renderItems={(visibleResults) => (
           <ListCard>
-            {visibleResults.map((result) => (
+            {/* Rows are keyed by position, so that each keystroke updates them instead of mounting new ones. */}
+            {visibleResults.map((result, index) => (
               <ListRow
-                key={result.id}
+                key={index}
                 icon={KIND_ICONS[result.kind]}
                 title={result.title}
                 caption={searchStrings.kinds[result.kind]}
