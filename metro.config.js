@@ -7,4 +7,7 @@ config.transformer.getTransformOptions = async () => ({
   transform: { experimentalImportSupport: true, inlineRequires: true },
 });
 
+// The address is inlined into cached modules. Without this, a build would keep the address of the previous one.
+config.cacheVersion += `:${process.env.EXPO_PUBLIC_DIAGNOSTICS_URL ?? ''}`;
+
 module.exports = config;
