@@ -17,7 +17,7 @@ export function ExamHistoryRow({ exam, testName, onPress }: ExamHistoryRowProps)
       icon={exam.passed ? 'checkmark-circle' : 'refresh'}
       tone={tone}
       title={testName}
-      caption={`${date} · ${formatElapsed(exam.elapsedMs)}`}
+      caption={examStrings.historyCaption(date, formatElapsed(exam.elapsedMs))}
       onPress={onPress}
     >
       <Row alignment="wrap" gap="sm">

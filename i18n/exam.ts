@@ -47,6 +47,7 @@ export const examStrings = {
   resultCaption: (testName: string, passCount: number, length: number) =>
     `${testName} · ${passCount} of ${length} to pass`,
   time: 'Time',
+  historyCaption: (date: string, time: string) => `${date} · took ${time}`,
   byTopic: 'By topic',
   review: 'Review',
   reviewMissed: (count: number) => `Missed (${count})`,
