@@ -29,7 +29,7 @@ module.exports = {
         ],
       },
       clearMocks: true,
-      fakeTimers: { enableGlobally: true },
+      fakeTimers: { enableGlobally: true, doNotFake: ['queueMicrotask'] },
     },
   ],
 };

@@ -71,7 +71,6 @@ export function DeckScreen() {
 
       <SectionTitle title={cardStrings.topicDecks} />
       <Deferred>
-        {' '}
         <ListCard>
           {topics.map((topic) => {
             const { dueCount, newCount } = getDeckStatus(learner, bank, topic.id, today);

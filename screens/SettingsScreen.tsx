@@ -80,7 +80,7 @@ export function SettingsScreen() {
             caption={settings.contentVersion}
           />
         </ListCard>
-      </Deferred>{' '}
+      </Deferred>
     </Page>
   );
 }

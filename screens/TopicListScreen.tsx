@@ -17,6 +17,12 @@ export function TopicListScreen() {
   const query = useDeferredValue(input.trim());
   const openedQuestionIds = useRef(new Set<string>());
 
+  function changeInput(text: string): void {
+    // Assistive technology can set the text without focusing the field.
+    buildSearchIndex();
+    setInput(text);
+  }
+
   function renderBody() {
     if (query === '') return <TopicGroups />;
     return search ? <SearchResults query={query} search={search} openedQuestionIds={openedQuestionIds} /> : <Spinner />;
@@ -28,7 +34,7 @@ export function TopicListScreen() {
         label={searchStrings.label}
         placeholder={searchStrings.placeholder}
         value={input}
-        onChangeText={setInput}
+        onChangeText={changeInput}
         onFocus={buildSearchIndex}
         autoCapitalize="none"
         enterKeyHint="search"
