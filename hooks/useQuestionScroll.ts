@@ -1,5 +1,5 @@
 import { useEffect, useRef } from 'react';
-import { type LayoutChangeEvent, type ScrollView, type Text } from 'react-native';
+import type { LayoutChangeEvent, LayoutRectangle, ScrollView, Text } from 'react-native';
 
 import { SPACE } from '../constants/tokens';
 import { moveFocus } from '../utils/moveFocus';
@@ -14,27 +14,38 @@ export function useQuestionScroll(questionId: string) {
   const stemRef = useRef<Text>(null);
   const viewportHeight = useRef(0);
   const optionsHeight = useRef(0);
+  const explanationLayout = useRef<LayoutRectangle>(null);
 
   useEffect(() => {
+    explanationLayout.current = null;
     scrollRef.current?.scrollTo({ y: 0, animated: false });
     moveFocus(stemRef.current);
   }, [questionId]);
 
-  function measureViewport({ nativeEvent }: LayoutChangeEvent): void {
-    viewportHeight.current = nativeEvent.layout.height;
-  }
-
-  function measureOptions({ nativeEvent }: LayoutChangeEvent): void {
-    optionsHeight.current = nativeEvent.layout.height + 2 * SPACE.md;
-  }
-
-  function revealExplanation({ nativeEvent }: LayoutChangeEvent): void {
-    const { y: top, height } = nativeEvent.layout;
+  /** Runs after each measurement, because a resumed question reports its three layouts in no fixed order. */
+  function scrollToExplanation(): void {
+    if (!explanationLayout.current) return;
+    const { y: top, height } = explanationLayout.current;
     const y = Math.min(
       top - Math.min(optionsHeight.current, viewportHeight.current * MAX_OPTIONS_VIEWPORT_SHARE),
       top + height + SPACE.md - viewportHeight.current,
     );
-    if (y > 0) scrollRef.current?.scrollTo({ y, animated: !isMotionReduced() });
+    scrollRef.current?.scrollTo({ y: Math.max(0, y), animated: !isMotionReduced() });
+  }
+
+  function measureViewport({ nativeEvent }: LayoutChangeEvent): void {
+    viewportHeight.current = nativeEvent.layout.height;
+    scrollToExplanation();
+  }
+
+  function measureOptions({ nativeEvent }: LayoutChangeEvent): void {
+    optionsHeight.current = nativeEvent.layout.height + 2 * SPACE.md;
+    scrollToExplanation();
+  }
+
+  function revealExplanation({ nativeEvent }: LayoutChangeEvent): void {
+    explanationLayout.current = nativeEvent.layout;
+    scrollToExplanation();
   }
 
   return { scrollRef, stemRef, measureViewport, measureOptions, revealExplanation };

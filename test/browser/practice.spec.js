@@ -116,6 +116,18 @@ test.describe('restart', () => {
     expect((await app.readStoredLearner()).attempts).toEqual(attempts);
   });
 
+  test('before Next, keeps every option in view above the explanation', async ({ app, page }) => {
+    await page.emulateMedia({ reducedMotion: 'reduce' });
+    await app.openApp(seedOpenSet(3));
+    const { question } = await app.chooseAnswer({ isCorrect: false });
+    await app.waitForStoredLearner((learner) => learner.profile.xpTotal === 2);
+
+    await page.reload();
+
+    await expect(app.getText(question.explanation)).toBeInViewport({ ratio: 0.8 });
+    for (const option of question.options) await expect(app.getOption(option)).toBeInViewport({ ratio: 1 });
+  });
+
   test('after Next, returns to the next question with the same option order', async ({ app }) => {
     await app.openApp(seedOpenSet(3));
     await app.answerQuestions({ correctCount: 1 });
