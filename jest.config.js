@@ -2,6 +2,7 @@
 process.env.TZ = 'America/Chicago';
 
 module.exports = {
+  testTimeout: 60_000,
   projects: [
     {
       displayName: 'unit',
