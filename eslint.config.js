@@ -30,7 +30,7 @@ const importZones = Object.entries(ALLOWED_IMPORTS).map(([layer, allowedPaths]) 
 const HERMES_MESSAGE = 'Hermes does not implement this API.';
 
 module.exports = defineConfig([
-  { ignores: ['dist/', 'build/', '**/.expo/', 'test-results/', 'playwright-report/'] },
+  { ignores: ['**/dist/', 'build/', '**/.expo/', 'test-results/', 'playwright-report/'] },
   expoConfig,
   { ignores: UNSHIPPED_FILES, rules: { 'import/no-restricted-paths': ['error', { zones: importZones }] } },
   {
