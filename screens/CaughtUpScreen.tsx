@@ -7,13 +7,12 @@ import { useLearner } from '../hooks/useLearner';
 import { useTapGuard } from '../hooks/useTapGuard';
 import { cardStrings } from '../i18n/cards';
 import { commonStrings } from '../i18n/common';
-import { formatShortDate } from '../i18n/format';
 import { AGAIN_CARDS } from '../navigation/routes';
 import { XP_REWARDS } from '../study/activity';
 import { ALL_TOPICS } from '../study/bank';
-import { toLocalDate } from '../study/day';
 import { type DeckStatus, getDeckStatus, listCardsRatedAgain, NEW_CARDS_PER_DAY } from '../study/deck';
 import { BadgeCelebration } from './parts/BadgeCelebration';
+import { describeCaughtUp } from './parts/describeCaughtUp';
 import { Page } from './parts/Page';
 
 type CaughtUpScreenProps = { deckId: string; deck: DeckStatus; reviewedCount: number };
@@ -35,7 +34,7 @@ export function CaughtUpScreen({ deckId, deck, reviewedCount }: CaughtUpScreenPr
       <EmptyNotice
         icon="checkmark-done"
         tone="right"
-        title={cardStrings.caughtUp(formatShortDate(toLocalDate(deck.nextDueDate ?? today)))}
+        title={describeCaughtUp(deck, today)}
         message={deck.newCount > 0 ? cardStrings.limitReached(NEW_CARDS_PER_DAY) : undefined}
       >
         {reviewedCount > 0 && (

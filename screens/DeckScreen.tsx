@@ -17,11 +17,10 @@ import { useAppNavigation } from '../hooks/useAppNavigation';
 import { useLearner } from '../hooks/useLearner';
 import { cardStrings } from '../i18n/cards';
 import { commonStrings } from '../i18n/common';
-import { formatShortDate } from '../i18n/format';
 import { ALL_TOPICS, listTestTopics } from '../study/bank';
-import { toLocalDate } from '../study/day';
 import { getDeckStatus, NEW_CARDS_PER_DAY } from '../study/deck';
 import { listTestsChosenFirst } from '../study/settings';
+import { describeCaughtUp } from './parts/describeCaughtUp';
 import { Page } from './parts/Page';
 
 export function DeckScreen() {
@@ -50,11 +49,7 @@ export function DeckScreen() {
             testID="start"
           />
         ) : (
-          <Notice
-            tone="right"
-            icon="checkmark-circle"
-            message={cardStrings.caughtUp(formatShortDate(toLocalDate(deck.nextDueDate ?? today)))}
-          />
+          <Notice tone="right" icon="checkmark-circle" message={describeCaughtUp(deck, today)} />
         )}
         <Typography variant="caption" tone="secondary" isCentered>
           {cardStrings.howItWorks(NEW_CARDS_PER_DAY)}

@@ -27,7 +27,7 @@ import { findOpenExam, listSubmittedExams } from '../study/exam';
 import { findActiveSet } from '../study/practice';
 import { getDefaultTestId, updateSettings } from '../study/settings';
 import { getCurrentStreak } from '../study/streak';
-import { selectStudyNext } from '../study/studyNext';
+import { createStudyNextRequest } from '../study/studyNext';
 import { describePlan } from './parts/describePlan';
 import { ExamHistoryList } from './parts/ExamHistoryList';
 import { Page } from './parts/Page';
@@ -52,9 +52,10 @@ export function HomeScreen() {
   const openExam = findOpenExam(learner);
   const [lastExam] = listSubmittedExams(learner);
   const hasStartedSet = Object.keys(learner.practiceSets).length > 0;
-  const { questionIds, reason } = selectStudyNext(learner.attempts, bank, settings.testIds, now);
+  const studyNextRequest = createStudyNextRequest(learner, bank, now);
+  const { questionIds, studyNextReason: reason } = studyNextRequest;
 
-  const launchStudyNext = () => launchSet({ questionIds, isShuffled: true, studyNextReason: reason });
+  const launchStudyNext = () => launchSet(studyNextRequest);
 
   // The plan's shortcut is a screen below PlanNotice, so a new pace or warning would otherwise go unseen.
   useEffect(() => {

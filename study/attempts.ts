@@ -37,14 +37,20 @@ export function wasAnsweredNearOrAfter(attempts: AttemptsByQuestion, questionId:
   return latestAttempt !== undefined && Date.parse(latestAttempt.answeredAt) > Date.parse(timestamp) - EVIDENCE_GAP_MS;
 }
 
-function wasAnswerShownRecently(learner: Learner, questionId: string, now: Date): boolean {
-  const isRecent = (timestamp: string) => Math.abs(now.getTime() - Date.parse(timestamp)) < EVIDENCE_GAP_MS;
-  const latestAttempt = getLatestAttempt(learner.attempts, questionId);
-  if (latestAttempt && isRecent(latestAttempt.answeredAt)) return true;
-  // A blank exam question writes no attempt, but the result screen shows its answer.
-  return Object.values(learner.examSessions).some(
-    (exam) => exam.submittedAt !== null && exam.questionIds.includes(questionId) && isRecent(exam.submittedAt),
-  );
+function isWithinEvidenceGap(timestamp: string, now: Date): boolean {
+  return Math.abs(now.getTime() - Date.parse(timestamp)) < EVIDENCE_GAP_MS;
+}
+
+/** A blank exam question writes no attempt, but the result screen shows its answer. */
+function listRecentExamQuestionIds(learner: Learner, now: Date): string[] {
+  return Object.values(learner.examSessions)
+    .filter((exam) => exam.submittedAt !== null && isWithinEvidenceGap(exam.submittedAt, now))
+    .flatMap((exam) => exam.questionIds);
+}
+
+function wasAnsweredRecently(attempts: AttemptsByQuestion, questionId: string, now: Date): boolean {
+  const latestAttempt = getLatestAttempt(attempts, questionId);
+  return latestAttempt !== undefined && isWithinEvidenceGap(latestAttempt.answeredAt, now);
 }
 
 export type ChosenAnswer = {
@@ -62,7 +68,10 @@ export function recordAttempts(
   answers: ChosenAnswer[],
 ): Learner {
   const attempts = { ...learner.attempts };
+  const recentExamQuestionIds = new Set(listRecentExamQuestionIds(learner, now));
   for (const { question, chosenIndex, wasAssisted } of answers) {
+    const wasShownRecently =
+      recentExamQuestionIds.has(question.id) || wasAnsweredRecently(learner.attempts, question.id, now);
     const attempt: Attempt = {
       id: random.createId(),
       questionId: question.id,
@@ -70,7 +79,7 @@ export function recordAttempts(
       correct: chosenIndex === question.correctIndex,
       ...origin,
       answeredAt: now.toISOString(),
-      isEvidence: !wasAssisted && !wasAnswerShownRecently(learner, question.id, now),
+      isEvidence: !wasAssisted && !wasShownRecently,
     };
     attempts[question.id] = pruneAttemptHistory([...(attempts[question.id] ?? []), attempt]);
   }

@@ -8,8 +8,8 @@ import {
   type QuestionEstimate,
   type TopicEstimate,
 } from './knowledge';
-import type { AttemptsByQuestion, StudyNextReason } from './learner';
-import { DEFAULT_SET_SIZE } from './practice';
+import type { AttemptsByQuestion, Learner, StudyNextReason } from './learner';
+import { DEFAULT_SET_SIZE, type SetRequest } from './practice';
 
 /** Keeps rechecks from displacing the last unseen questions of a strong topic indefinitely. */
 const MIN_UNSEEN_UNKNOWN_PROBABILITY = 0.4;
@@ -88,4 +88,13 @@ export function selectStudyNext(
   );
   const selection = takeHighestRanked(candidates).map(({ estimate }) => estimate);
   return { questionIds: selection.map(({ question }) => question.id), reason: describeSelection(selection) };
+}
+
+export function createStudyNextRequest(
+  learner: Learner,
+  bank: Bank,
+  now: Date,
+): SetRequest & { studyNextReason: StudyNextReason } {
+  const { questionIds, reason } = selectStudyNext(learner.attempts, bank, learner.settings.testIds, now);
+  return { questionIds, isShuffled: true, studyNextReason: reason };
 }

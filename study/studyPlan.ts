@@ -1,7 +1,7 @@
 import { countMatches } from '../utils/collections';
 import type { Bank } from './bank';
 import { countDaysBetween, type Day, toDay } from './day';
-import type { Learner } from './learner';
+import type { Learner, Settings } from './learner';
 
 /** Days before the test that the plan reserves for practice exams. */
 export const EXAM_DAY_COUNT = 2;
@@ -20,25 +20,26 @@ export type StudyPlan =
   | { kind: 'onPace'; daysLeft: number; questionsPerDay: number; answeredToday: number }
   | { kind: 'finalDays' | 'tooShort'; daysLeft: number; unseenCount: number };
 
-/** Returns the questions of the learner's tests that have no attempt: the ones that the plan counts. */
-export function listUnseenQuestionIds({ settings, attempts }: Learner, bank: Bank): string[] {
-  return bank.questions
-    .filter(({ id, testId }) => settings.testIds.includes(testId) && !(id in attempts))
-    .map(({ id }) => id);
+function listChosenQuestionIds({ testIds }: Settings, bank: Bank): string[] {
+  return bank.questions.filter(({ testId }) => testIds.includes(testId)).map(({ id }) => id);
 }
 
-export function getStudyPlan({ settings, attempts }: Learner, bank: Bank, today: Day): StudyPlan {
+/** Returns the questions of the learner's tests that have no attempt: the ones that the plan counts. */
+export function listUnseenQuestionIds({ settings, attempts }: Learner, bank: Bank): string[] {
+  return listChosenQuestionIds(settings, bank).filter((id) => !(id in attempts));
+}
+
+export function getStudyPlan(learner: Learner, bank: Bank, today: Day): StudyPlan {
+  const { settings, attempts } = learner;
   if (settings.testDate === null) return { kind: 'noDate' };
   const daysLeft = countDaysBetween(today, settings.testDate);
   if (daysLeft < 0) return { kind: 'datePassed' };
   if (daysLeft === 0) return { kind: 'testDay' };
 
-  const firstAttempts = bank.questions
-    .filter((question) => settings.testIds.includes(question.testId))
-    .map((question) => attempts[question.id]?.[0]);
-  const unseenCount = countMatches(firstAttempts, (attempt) => attempt === undefined);
+  const unseenCount = listUnseenQuestionIds(learner, bank).length;
   if (unseenCount === 0) return { kind: 'allAnswered', daysLeft };
 
+  const firstAttempts = listChosenQuestionIds(settings, bank).map((id) => attempts[id]?.[0]);
   // The pace counts from the start of today, so that the target stays fixed while the learner answers.
   const answeredToday = countMatches(
     firstAttempts,

@@ -17,7 +17,7 @@ import { formatPercent } from '../../i18n/format';
 import { homeStrings } from '../../i18n/home';
 import { practiceStrings } from '../../i18n/practice';
 import type { SessionItem } from '../../study/session';
-import { selectStudyNext } from '../../study/studyNext';
+import { createStudyNextRequest } from '../../study/studyNext';
 import { BadgeCelebration } from './BadgeCelebration';
 import { Page } from './Page';
 import { useSetLauncher } from './useSetLauncher';
@@ -61,9 +61,7 @@ export function ResultPage({
   }
 
   function launchStudyNext(): void {
-    if (isTapGuarded()) return;
-    const selection = selectStudyNext(learner.attempts, bank, learner.settings.testIds, now);
-    launchSet({ questionIds: selection.questionIds, isShuffled: true, studyNextReason: selection.reason });
+    if (!isTapGuarded()) launchSet(createStudyNextRequest(learner, bank, now));
   }
 
   function goHome(): void {
