@@ -7,7 +7,7 @@ const FIRST_PAGE_SIZE = 10;
 const NEXT_PAGE_SIZE = 30;
 
 type PagedListProps<Item> = {
-  items: Item[];
+  items: readonly Item[];
   firstPageSize?: number;
   renderItems: (visibleItems: Item[]) => ReactNode;
 };

@@ -1,3 +1,5 @@
+import { memoizeByObject } from '../utils/memoizeByObject';
+
 export const TEST_IDS = ['GK', 'AB', 'CV'] as const;
 export type TestId = (typeof TEST_IDS)[number];
 
@@ -100,9 +102,20 @@ export function getQuestion(bank: Bank, questionId: string): Question {
   return question;
 }
 
-export function listScopeQuestions(bank: Bank, scopeId: ScopeId): Question[] {
-  if (scopeId === ALL_TOPICS) return bank.questions;
-  return bank.questions.filter((question) => question.topicId === scopeId || question.testId === scopeId);
+const groupQuestionsByScope = memoizeByObject((questions: Question[]) => {
+  const questionsByScope = new Map<ScopeId, Question[]>([[ALL_TOPICS, questions]]);
+  for (const question of questions) {
+    for (const scopeId of [question.topicId, question.testId]) {
+      const scopeQuestions = questionsByScope.get(scopeId);
+      if (scopeQuestions) scopeQuestions.push(question);
+      else questionsByScope.set(scopeId, [question]);
+    }
+  }
+  return questionsByScope;
+});
+
+export function listScopeQuestions(bank: Bank, scopeId: ScopeId): readonly Question[] {
+  return groupQuestionsByScope(bank.questions).get(scopeId) ?? [];
 }
 
 /** Returns the name of a topic or test, or undefined for any other `scopeId`. */

@@ -71,7 +71,7 @@ export function getExpectedScore(estimates: QuestionEstimate[], correctionCredit
 }
 
 /** Returns the share of `questions` known before study, from first tries corrected for guessing. */
-function estimatePrior(attempts: AttemptsByQuestion, questions: Question[]): number {
+function estimatePrior(attempts: AttemptsByQuestion, questions: readonly Question[]): number {
   let knownCount = 0;
   let firstTryCount = 0;
   for (const question of questions) {

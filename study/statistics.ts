@@ -30,7 +30,11 @@ function hasPracticeAttempt(attempts: AttemptsByQuestion, questionId: string): b
   return attempts[questionId]?.some((attempt) => attempt.context === 'practice') ?? false;
 }
 
-export function filterQuestions(learner: Learner, questions: Question[], filter: QuestionFilter): Question[] {
+export function filterQuestions(
+  learner: Learner,
+  questions: readonly Question[],
+  filter: QuestionFilter,
+): readonly Question[] {
   switch (filter) {
     case 'all':
       return questions;
@@ -45,9 +49,10 @@ export function filterQuestions(learner: Learner, questions: Question[], filter:
 
 export function getScopeStatistics(attempts: AttemptsByQuestion, bank: Bank, scopeId: ScopeId): ScopeStatistics {
   const questions = listScopeQuestions(bank, scopeId);
-  const practicedCount = countMatches(questions, ({ id }) => hasPracticeAttempt(attempts, id));
-  const attemptedCount = countMatches(questions, ({ id }) => id in attempts);
-  const correctCount = countMatches(questions, ({ id }) => getLatestAttempt(attempts, id)?.correct === true);
+  const attemptedQuestions = questions.filter(({ id }) => id in attempts);
+  const attemptedCount = attemptedQuestions.length;
+  const practicedCount = countMatches(attemptedQuestions, ({ id }) => hasPracticeAttempt(attempts, id));
+  const correctCount = countMatches(attemptedQuestions, ({ id }) => getLatestAttempt(attempts, id)?.correct === true);
   return {
     totalCount: questions.length,
     practicedCount,
