@@ -1,6 +1,5 @@
 import { createDrawerNavigator, type DrawerNavigationOptions } from '@react-navigation/drawer';
-import { useNavigationState } from '@react-navigation/native';
-import type { ReactNode } from 'react';
+import { createContext, type ReactNode, useContext } from 'react';
 import { Platform } from 'react-native';
 
 import { Deferred } from '../components/Deferred';
@@ -33,9 +32,12 @@ const DRAWER_OPTIONS: DrawerNavigationOptions = {
 /** Android's Back returns to Home and then leaves the app. A browser's Back retraces every step. */
 const BACK_BEHAVIOR = Platform.OS === 'web' ? 'fullHistory' : 'firstRoute';
 
+/** `useNavigationState` reports the selection one commit late, which would render the old screen once more. */
+const SelectedEntryContext = createContext<string | undefined>(undefined);
+
 /** Unmounts a drawer screen while another is selected, which frees its views on a low-memory phone. */
 function SelectedEntryOnly({ routeName, children }: { routeName: string; children: ReactNode }) {
-  const isSelected = useNavigationState((state) => state.routeNames[state.index] === routeName);
+  const isSelected = useContext(SelectedEntryContext) === routeName;
   return isSelected ? <ScreenBoundary screenName={routeName}>{children}</ScreenBoundary> : null;
 }
 
@@ -48,6 +50,9 @@ export function MainDrawer() {
         <Deferred>
           <DrawerMenu {...contentProps} />
         </Deferred>
+      )}
+      layout={({ state, children }) => (
+        <SelectedEntryContext value={state.routeNames[state.index]}>{children}</SelectedEntryContext>
       )}
       screenLayout={({ route, children }) => <SelectedEntryOnly routeName={route.name}>{children}</SelectedEntryOnly>}
     >
