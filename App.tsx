@@ -19,7 +19,7 @@ import { OpenElsewhereScreen } from './screens/OpenElsewhereScreen';
 import { ProgressFailureScreen } from './screens/ProgressFailureScreen';
 import type { Services } from './services/interfaces';
 import { createStartupStore, type StartupState } from './stores/startupStore';
-import type { ContentLoaders } from './study/lessons';
+import { type ContentLoaders, createLessons } from './study/lessons';
 import { ignoreError } from './utils/ignoreError';
 import { createLazyResource } from './utils/lazyResource';
 import { watchReducedMotion } from './utils/reducedMotion';
@@ -79,7 +79,7 @@ export function createApp(services: Services, contentLoaders: ContentLoaders): C
 
   const dependencies: Dependencies = {
     services,
-    lessonsResource: createLazyResource(contentLoaders.loadLessons),
+    lessonsResource: createLazyResource(() => contentLoaders.loadLessons().then(createLessons)),
     voiceResource: createLazyResource(services.speech.findVoice),
   };
 

@@ -1,4 +1,4 @@
-import type { Lessons } from '../study/lessons';
+import type { LessonContent } from '../study/lessons';
 import diagrams from './lessons/diagrams.json';
 import drills from './lessons/drills.json';
 import keyNumbers from './lessons/key-numbers.json';
@@ -36,4 +36,4 @@ export const lessonContent = {
   keyNumbers,
   testDay,
   drills,
-} as Lessons;
+} as LessonContent;

@@ -11,7 +11,7 @@ import { MainDrawer } from './MainDrawer';
 import type { StackRoutes } from './routes';
 import { ScreenBoundary } from './ScreenBoundary';
 
-/** Lets the first screen paint before the other screens and the lessons load. */
+/** Lets the first screen paint before the other screens, the lessons and the voice load. */
 const PRELOAD_DELAY_MS = 150;
 
 const RootStack = createNativeStackNavigator<StackRoutes>();
@@ -37,7 +37,7 @@ const STACK_SCREENS = [
 ] as const;
 
 export function RootNavigator() {
-  const { lessonsResource } = useAppContext();
+  const { lessonsResource, voiceResource } = useAppContext();
   const palette = usePalette();
   const navigationTheme = useMemo(
     () => ({ ...DefaultTheme, colors: { ...DefaultTheme.colors, background: palette.sheet, card: palette.surface } }),
@@ -50,9 +50,10 @@ export function RootNavigator() {
     const timer = setTimeout(() => {
       deferredScreensResource.getState().load();
       lessonsResource.getState().load();
+      voiceResource.getState().load();
     }, PRELOAD_DELAY_MS);
     return () => clearTimeout(timer);
-  }, [lessonsResource]);
+  }, [lessonsResource, voiceResource]);
 
   return (
     <NavigationContainer linking={linking} theme={navigationTheme} documentTitle={{ enabled: false }}>

@@ -1,4 +1,5 @@
 import type { BankContent, TestId } from './bank';
+import { createTermLinker, type TermLinker } from './termLinks';
 
 export const DIAGRAM_IDS = [
   'air-system',
@@ -70,7 +71,7 @@ export type Drill = {
 };
 
 /** The teaching content. It loads after Home is on screen. */
-export type Lessons = {
+export type LessonContent = {
   primers: Primer[];
   terms: Term[];
   diagrams: Diagram[];
@@ -79,7 +80,14 @@ export type Lessons = {
   drills: Drill[];
 };
 
+/** The teaching content with its index of terms. */
+export type Lessons = LessonContent & { linkTerms: TermLinker };
+
+export function createLessons(content: LessonContent): Lessons {
+  return { ...content, linkTerms: createTermLinker(content.terms) };
+}
+
 export type ContentLoaders = {
   loadBankContent: () => Promise<BankContent>;
-  loadLessons: () => Promise<Lessons>;
+  loadLessons: () => Promise<LessonContent>;
 };

@@ -1,10 +1,9 @@
-import { useMemo } from 'react';
 import { Platform, Text } from 'react-native';
 
 import { Dialog } from '../../components/Dialog';
 import { Typography, type TypographyProps } from '../../components/Typography';
 import { useDialogState } from '../../hooks/useDialogState';
-import { useTermLinker } from '../../hooks/useLessons';
+import { useLessons } from '../../hooks/useLessons';
 import { createStyleHook } from '../../hooks/usePalette';
 import type { Term } from '../../study/lessons';
 import { TermDetails } from './TermDetails';
@@ -22,8 +21,7 @@ type LinkedTextProps = Omit<TypographyProps, 'children'> & {
 /** Running text in which a tap on a trade word opens its definition. */
 export function LinkedText({ text, hidesDiagrams, onTermOpen, ...typographyProps }: LinkedTextProps) {
   const styles = useStyles();
-  const linkTerms = useTermLinker();
-  const segments = useMemo(() => linkTerms(text), [linkTerms, text]);
+  const segments = useLessons().linkTerms(text);
   const [openTerm, setOpenTerm] = useDialogState<Term | null>(null);
 
   function openDefinition(term: Term): void {
