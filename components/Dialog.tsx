@@ -1,4 +1,4 @@
-import { type ReactNode, useEffect, useState } from 'react';
+import type { ReactNode } from 'react';
 import { KeyboardAvoidingView, Modal, ScrollView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
@@ -7,15 +7,12 @@ import { createStyleHook } from '../hooks/usePalette';
 import { commonStrings } from '../i18n/common';
 import { IconButton } from './IconButton';
 import { Typography } from './Typography';
+import { useHasElapsed } from './useHasElapsed';
 import { useWindowLayout } from './windowLayout';
 
 /** Absorbs the second tap of a double tap on the dialog's opener, which would otherwise confirm or dismiss it. */
 function TapGuardOverlay() {
-  const [isGuarding, setIsGuarding] = useState(true);
-  useEffect(() => {
-    const timer = setTimeout(() => setIsGuarding(false), TAP_GUARD_MS);
-    return () => clearTimeout(timer);
-  }, []);
+  const isGuarding = !useHasElapsed(TAP_GUARD_MS);
   return isGuarding && <View collapsable={false} style={StyleSheet.absoluteFill} />;
 }
 

@@ -12,7 +12,7 @@ import { speech } from './speech';
 export const deviceServices: Services = {
   storage: deviceStorage,
   clock: { getNow: () => new Date(), getMonotonicMs: () => performance.now() },
-  random: { nextFloat: () => Math.random(), createId: randomUUID },
+  random: { nextFloat: () => Math.random(), createId: () => randomUUID() },
   diagnostics: createDiagnosticsSink(deviceStorage, process.env.EXPO_PUBLIC_DIAGNOSTICS_URL),
   haptics,
   speech,
