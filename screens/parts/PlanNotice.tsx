@@ -1,8 +1,11 @@
+import { StyleSheet } from 'react-native';
+
 import { ChipButton } from '../../components/ChipButton';
 import { IconButton } from '../../components/IconButton';
 import { Column, Row } from '../../components/Layout';
 import { Notice } from '../../components/Notice';
 import { Typography } from '../../components/Typography';
+import { SPACE } from '../../constants/tokens';
 import { useBank } from '../../hooks/useAppContext';
 import { useAppNavigation } from '../../hooks/useAppNavigation';
 import { useLearner } from '../../hooks/useLearner';
@@ -14,7 +17,7 @@ type PlanLineProps = { text: string; onAnswerNew?: () => void };
 
 function PlanLine({ text, onAnswerNew }: PlanLineProps) {
   return (
-    <Row gap="sm">
+    <Row gap="sm" style={onAnswerNew && styles.rowWithButton}>
       <Column isFlexible>
         <Typography variant="caption" tone="secondary">
           {text}
@@ -66,3 +69,6 @@ export function PlanNotice({ launchSet }: { launchSet: (request: SetRequest) => 
       );
   }
 }
+
+// The button's touch target is taller than the two lines of text, so it extends into the gaps around the row.
+const styles = StyleSheet.create({ rowWithButton: { marginVertical: -SPACE.xs } });

@@ -1,3 +1,4 @@
+import { createAcknowledgedLearner } from './support/AppDriver';
 import { auditTour } from './support/auditTour';
 import { SHORT_SET_QUESTIONS } from './support/catalogLearners';
 import { expect, test } from './support/fixtures';
@@ -31,6 +32,14 @@ test('a calendar day is 44 points high but only 38 wide on a phone 320 wide', as
   const { width, height } = await app.getRadio('Friday, January 8').boundingBox();
   expect(width).toBeGreaterThanOrEqual(38);
   expect(height).toBeGreaterThanOrEqual(MIN_TARGET_SIZE);
+});
+
+test('with a test date, Home shows its three study shortcuts at 360 by 640', async ({ app, page }) => {
+  await page.setViewportSize({ width: 360, height: 640 });
+  await app.openApp({ learner: createAcknowledgedLearner({ testDate: '2027-01-19', testIds: ['AB'] }) });
+  for (const title of ['Continue practice', 'Review cards', 'Take exam']) {
+    await expect(page.getByText(title)).toBeInViewport({ ratio: 1 });
+  }
 });
 
 test.describe('at 320 by 568 with text at 200%', () => {
