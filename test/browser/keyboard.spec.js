@@ -95,6 +95,13 @@ test.describe('focus', () => {
     await expect(page.getByTestId('next')).toBeFocused();
   });
 
+  test('skips Next while it is disabled', async ({ app, page }) => {
+    await openOrderedSet(app, SHORT_SET_QUESTIONS);
+    const tabStops = await listTabStops(page, FULL_CYCLE_TAB_COUNT);
+    expect(tabStops).toContain('Back');
+    expect(tabStops).not.toContain('Next');
+  });
+
   test('moves to the title on returning to a question', async ({ app }) => {
     await openOrderedSet(app, SHORT_SET_QUESTIONS);
     await app.chooseAnswer({ isCorrect: true });

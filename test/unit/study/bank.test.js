@@ -63,6 +63,10 @@ describe('question scopes', () => {
     expect(listScopeTopicIds('AB')).toEqual(['air-brake-parts', 'air-brake-use']);
   });
 
+  test('an unknown id selects nothing', () => {
+    expect(listScopeQuestions(bank, 'unknown')).toEqual([]);
+  });
+
   test('ALL_TOPICS selects all 450 questions', () => {
     expect(listScopeQuestions(bank, ALL_TOPICS)).toHaveLength(450);
   });
