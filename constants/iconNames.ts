@@ -64,7 +64,6 @@ export const ICON_NAMES = [
   'radio-button-on',
   'rainy-outline',
   'refresh',
-  'remove-circle',
   'resize-outline',
   'ribbon-outline',
   'school',

@@ -18,7 +18,10 @@ import { describeExplanation, getChosenOptionNote, getVerdict } from './describe
 import { LinkedText } from './LinkedText';
 import { ReadAloudButton } from './ReadAloudButton';
 
-const UNANSWERED_HEADING = { label: questionStrings.why, icon: 'bulb', tone: 'accent' } as const;
+function getHeading(item: SessionItem) {
+  if (item.chosenIndex === null) return { label: questionStrings.why, icon: 'bulb', tone: 'accent' } as const;
+  return { ...getVerdict(item), icon: item.isCorrect ? 'checkmark-circle' : 'close-circle' } as const;
+}
 
 type ExplanationCardProps = { item: SessionItem; readAloud: ReadAloud; onLayout?: (event: LayoutChangeEvent) => void };
 
@@ -26,7 +29,7 @@ export function ExplanationCard({ item, readAloud, onLayout }: ExplanationCardPr
   const navigation = useAppNavigation();
   const { question } = item;
   const diagram = useLessons().diagrams.find(({ questionIds }) => questionIds.includes(question.id));
-  const heading = item.chosenIndex === null ? UNANSWERED_HEADING : getVerdict(item);
+  const heading = getHeading(item);
   const note = getChosenOptionNote(item);
 
   return (
@@ -46,6 +49,7 @@ export function ExplanationCard({ item, readAloud, onLayout }: ExplanationCardPr
           />
         </Row>
         <LinkedText text={question.explanation} />
+
         {note !== '' && (
           <Notice
             tone="wrong"

@@ -2,9 +2,9 @@ import { questionStrings } from '../../i18n/practice';
 import type { SessionItem } from '../../study/session';
 
 const VERDICTS = {
-  correct: { label: questionStrings.verdicts.correct, icon: 'checkmark-circle', tone: 'right' },
-  wrong: { label: questionStrings.verdicts.wrong, icon: 'close-circle', tone: 'wrong' },
-  blank: { label: questionStrings.verdicts.blank, icon: 'remove-circle', tone: 'amber' },
+  correct: { label: questionStrings.verdicts.correct, tone: 'right' },
+  wrong: { label: questionStrings.verdicts.wrong, tone: 'wrong' },
+  blank: { label: questionStrings.verdicts.blank, tone: 'amber' },
 } as const;
 
 export function getVerdict({ chosenIndex, isCorrect }: SessionItem) {
