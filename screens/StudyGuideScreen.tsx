@@ -1,4 +1,5 @@
 import { ListCard } from '../components/Card';
+import { Deferred } from '../components/Deferred';
 import { Grid } from '../components/Grid';
 import { ListRow } from '../components/ListRow';
 import { SectionTitle } from '../components/SectionTitle';
@@ -44,17 +45,19 @@ export function StudyGuideScreen() {
         />
       </Grid>
       <SectionTitle title={learnStrings.primers} caption={learnStrings.primersCaption} />
-      <ListCard>
-        {primers.map(({ topicId, summary }) => (
-          <ListRow
-            key={topicId}
-            icon={getScopeIcon(topicId)}
-            title={getScopeName(bank, topicId)}
-            caption={summary}
-            onPress={() => navigate('Primer', { topicId })}
-          />
-        ))}
-      </ListCard>
+      <Deferred>
+        <ListCard>
+          {primers.map(({ topicId, summary }) => (
+            <ListRow
+              key={topicId}
+              icon={getScopeIcon(topicId)}
+              title={getScopeName(bank, topicId)}
+              caption={summary}
+              onPress={() => navigate('Primer', { topicId })}
+            />
+          ))}
+        </ListCard>
+      </Deferred>
     </Page>
   );
 }

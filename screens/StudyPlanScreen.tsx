@@ -2,6 +2,7 @@ import { useState } from 'react';
 
 import { Card, ListCard } from '../components/Card';
 import { ChipButton } from '../components/ChipButton';
+import { Deferred } from '../components/Deferred';
 import { Glyph } from '../components/Glyph';
 import { IconButton } from '../components/IconButton';
 import { Column, Row } from '../components/Layout';
@@ -54,40 +55,42 @@ export function StudyPlanScreen() {
       </ListCard>
 
       <SectionTitle title={planStrings.dateHeading} caption={planStrings.dateHint} />
-      <Card>
-        <Row gap="none">
-          <IconButton
-            icon="chevron-back"
-            label={planStrings.previousMonth}
-            isDisabled={month <= today}
-            onPress={() => setMonth(getMonthStart(month, -1))}
+      <Deferred>
+        <Card>
+          <Row gap="none">
+            <IconButton
+              icon="chevron-back"
+              label={planStrings.previousMonth}
+              isDisabled={month <= today}
+              onPress={() => setMonth(getMonthStart(month, -1))}
+            />
+            <Column isFlexible>
+              <LiveText variant="label" isCentered>
+                {formatMonth(toLocalDate(month))}
+              </LiveText>
+            </Column>
+            <IconButton
+              icon="chevron-forward"
+              label={planStrings.nextMonth}
+              onPress={() => setMonth(getMonthStart(month, 1))}
+            />
+          </Row>
+          <MonthGrid
+            weeks={listMonthWeeks(month).map((week) => week.map((day) => day && { day, date: toLocalDate(day) }))}
+            today={today}
+            selectedDay={testDate}
+            onSelect={(day) => dispatch(updateSettings, { testDate: day })}
           />
-          <Column isFlexible>
-            <LiveText variant="label" isCentered>
-              {formatMonth(toLocalDate(month))}
-            </LiveText>
-          </Column>
-          <IconButton
-            icon="chevron-forward"
-            label={planStrings.nextMonth}
-            onPress={() => setMonth(getMonthStart(month, 1))}
-          />
-        </Row>
-        <MonthGrid
-          weeks={listMonthWeeks(month).map((week) => week.map((day) => day && { day, date: toLocalDate(day) }))}
-          today={today}
-          selectedDay={testDate}
-          onSelect={(day) => dispatch(updateSettings, { testDate: day })}
-        />
-        {testDate !== null && (
-          <>
-            <Typography variant="label" isCentered>
-              {planStrings.chosenDate(formatWeekdayDate(toLocalDate(testDate)))}
-            </Typography>
-            <ChipButton label={planStrings.clearDate} onPress={() => dispatch(updateSettings, { testDate: null })} />
-          </>
-        )}
-      </Card>
+          {testDate !== null && (
+            <>
+              <Typography variant="label" isCentered>
+                {planStrings.chosenDate(formatWeekdayDate(toLocalDate(testDate)))}
+              </Typography>
+              <ChipButton label={planStrings.clearDate} onPress={() => dispatch(updateSettings, { testDate: null })} />
+            </>
+          )}
+        </Card>
+      </Deferred>
     </Page>
   );
 }

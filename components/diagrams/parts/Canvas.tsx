@@ -2,6 +2,8 @@ import type { ReactNode } from 'react';
 import { View } from 'react-native';
 import Svg from 'react-native-svg';
 
+import { Deferred } from '../../Deferred';
+
 export const CANVAS_WIDTH = 300;
 
 type CanvasProps = { height: number; children: ReactNode };
@@ -10,9 +12,11 @@ type CanvasProps = { height: number; children: ReactNode };
 export function Canvas({ height, children }: CanvasProps) {
   return (
     <View style={{ width: '100%', aspectRatio: CANVAS_WIDTH / height }}>
-      <Svg width="100%" height="100%" viewBox={`0 0 ${CANVAS_WIDTH} ${height}`}>
-        {children}
-      </Svg>
+      <Deferred>
+        <Svg width="100%" height="100%" viewBox={`0 0 ${CANVAS_WIDTH} ${height}`}>
+          {children}
+        </Svg>
+      </Deferred>
     </View>
   );
 }
