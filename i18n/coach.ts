@@ -23,7 +23,7 @@ export const coachStrings = {
     fixMisses: (topicName: string) => `Work on your misses in ${topicName}`,
     recheck: (topicName: string) => `Check what you remember in ${topicName}`,
   },
-  returnLater: 'Come back in a few hours and answer again',
+  returnLater: 'Answer again in a few hours or tomorrow',
   takeExam: 'Take a practice exam',
 } as const;
 

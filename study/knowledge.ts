@@ -1,5 +1,5 @@
 /** Bayesian knowledge tracing per question, shared by readiness and Study next. See docs/coach.md. */
-import { millisecondsInDay } from 'date-fns/constants';
+import { millisecondsInDay, millisecondsInHour } from 'date-fns/constants';
 
 import { sumValues } from '../utils/collections';
 import { RETAINED_EVIDENCE_COUNT } from './attempts';
@@ -25,6 +25,11 @@ const NEW_FACT_HALF_LIFE_DAYS = 12;
 const HALF_LIFE_GROWTH = 1.7;
 const EVIDENCE_HALF_LIFE_DAYS = 30;
 
+/** The first correct answer after a miss is often a guess, so it is rechecked without a cooldown. */
+const MIN_COOLDOWN_STREAK = 2;
+/** Under a day, so that a question is due again in the same break of the next day. */
+const COOLDOWN_MS = 20 * millisecondsInHour;
+
 /** The result of a question's latest attempt. 'missed' matches the Missed filter. */
 export type QuestionStatus = 'unseen' | 'missed' | 'correct';
 
@@ -40,6 +45,10 @@ export type QuestionEstimate = {
   evidenceWeight: number;
   /** Time from the latest miss to the latest evidence: 0 while uncorrected, null when there is no miss. */
   correctionSpanMs: number | null;
+  /** Correct evidence attempts since the latest miss, at most RETAINED_EVIDENCE_COUNT. 0 when there is no miss. */
+  correctionStreak: number;
+  /** True while the coach withholds a corrected miss, because every repeat renews the recall of its wording. */
+  isInCooldown: boolean;
 };
 
 export type TopicEstimate = { topicId: string; questions: QuestionEstimate[] };
@@ -125,17 +134,24 @@ function estimateQuestion(
   const evidenceAgeMs = latestTraced ? getElapsedMs(latestTraced, time) : 0;
   const missIndex = traced.map(({ correct }) => correct).lastIndexOf(false);
   const latestMiss = missIndex === -1 ? undefined : traced[missIndex];
+  const correctionStreak = latestMiss ? traced.length - 1 - missIndex : 0;
   const halfLifeDays = latestMiss
-    ? NEW_FACT_HALF_LIFE_DAYS * HALF_LIFE_GROWTH ** (traced.length - 1 - missIndex)
+    ? NEW_FACT_HALF_LIFE_DAYS * HALF_LIFE_GROWTH ** correctionStreak
     : PRIOR_FACT_HALF_LIFE_DAYS;
+  const latestAttempt = history.at(-1);
+  const status = getStatus(latestAttempt);
+  // Parsing timestamps dominates the cost, and these two are usually one attempt.
+  const idleMs = latestAttempt && latestAttempt === latestTraced ? evidenceAgeMs : getElapsedMs(latestAttempt, time);
   return {
     question,
     isInExamPool,
-    status: getStatus(history.at(-1)),
-    idleMs: getElapsedMs(history.at(-1), time),
+    status,
+    idleMs,
     knownProbability: traceKnowledge(question, traced, prior) * getDecayFactor(evidenceAgeMs, halfLifeDays),
     evidenceWeight: latestTraced?.isEvidence ? getDecayFactor(evidenceAgeMs, EVIDENCE_HALF_LIFE_DAYS) : 0,
     correctionSpanMs: latestMiss ? getElapsedMs(latestTraced, Date.parse(latestMiss.answeredAt)) : null,
+    correctionStreak,
+    isInCooldown: status === 'correct' && correctionStreak >= MIN_COOLDOWN_STREAK && idleMs < COOLDOWN_MS,
   };
 }
 

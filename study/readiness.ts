@@ -12,7 +12,7 @@ import {
   type TopicEstimate,
 } from './knowledge';
 import type { AttemptsByQuestion, Learner } from './learner';
-import { DEFAULT_SET_SIZE } from './practice';
+import { DEFAULT_SET_SIZE, type SetRequest } from './practice';
 
 export type ReadinessLevel = 'insufficient' | 'notYet' | 'close' | 'ready';
 
@@ -37,13 +37,13 @@ const MIN_TOPIC_EVIDENCE_WEIGHT = 6;
 const READY_SCORE = 0.89;
 const READY_LOW_PERCENT = 83;
 
-/** A miss that is still answered correctly after this long counts as half confirmed. */
-const CONFIRMATION_HALF_LIFE_DAYS = 0.6;
+/** One correct answer this long after a miss half confirms it. A streak of n answers needs 1/n of the time. */
+const CONFIRMATION_HALF_LIFE_DAYS = 1.2;
 /** Unconfirmed misses added to the count, because a few corrections can all last by luck. */
 const CONFIRMATION_PRIOR_WEIGHT = 3;
 /** Confirmed shares between which corrections go from no credit to full credit. Recall of wording reaches the first. */
-const NO_CREDIT_SHARE = 0.72;
-const FULL_CREDIT_SHARE = 0.92;
+const NO_CREDIT_SHARE = 0.71;
+const FULL_CREDIT_SHARE = 0.91;
 
 /** Half-width of a 90% normal interval, in standard errors. */
 const RANGE_Z_SCORE = 1.645;
@@ -51,6 +51,9 @@ const RANGE_Z_SCORE = 1.645;
 const RANGE_PRIOR_WEIGHT = 4;
 /** A range that reached 100 would read as a promise. */
 const MAX_RANGE_PERCENT = 99;
+
+/** Above this `knownProbability`, another correct answer would not move the score. */
+const MAX_RECHECK_KNOWN_PROBABILITY = 0.97;
 
 const TOPIC_ACTIONS = [
   { kind: 'answerUnseen', status: 'unseen' },
@@ -69,12 +72,15 @@ function lacksEvidence(topic: TopicEstimate): boolean {
 /**
  * Returns the credit, from 0 to 1, for correct answers that follow a miss. Any one miss that is asked often enough
  * ends on a lucky guess or on recall of its wording, but only learning keeps nearly all of them correct for days.
+ * The span is weighted by the streak, because time alone would confirm one lucky answer.
  */
 function getCorrectionCredit(examPool: QuestionEstimate[]): number {
   const confirmations = examPool
-    .map(({ correctionSpanMs }) => correctionSpanMs)
-    .filter((spanMs) => spanMs !== null)
-    .map((spanMs) => 1 - getDecayFactor(spanMs, CONFIRMATION_HALF_LIFE_DAYS));
+    .map(({ correctionSpanMs, correctionStreak }) =>
+      correctionSpanMs === null ? null : correctionSpanMs * correctionStreak,
+    )
+    .filter((weightedSpanMs) => weightedSpanMs !== null)
+    .map((weightedSpanMs) => 1 - getDecayFactor(weightedSpanMs, CONFIRMATION_HALF_LIFE_DAYS));
   const confirmedShare = sumValues(confirmations) / (confirmations.length + CONFIRMATION_PRIOR_WEIGHT);
   return clampValue((confirmedShare - NO_CREDIT_SHARE) / (FULL_CREDIT_SHARE - NO_CREDIT_SHARE), 0, 1);
 }
@@ -101,14 +107,20 @@ function estimateSetGain(candidates: QuestionEstimate[]): number {
   return (unknownCount * DEFAULT_SET_SIZE) / Math.max(DEFAULT_SET_SIZE, candidates.length);
 }
 
-/** Returns undefined when no question of `topics` can yield evidence now. */
+/** True when an answer now would be evidence that can raise readiness. */
+function isDue({ status, idleMs, isInCooldown, knownProbability }: QuestionEstimate): boolean {
+  if (idleMs < EVIDENCE_GAP_MS || isInCooldown) return false;
+  return status !== 'correct' || knownProbability <= MAX_RECHECK_KNOWN_PROBABILITY;
+}
+
+/** Returns undefined when no question of `topics` is due. */
 function findBestAction(topics: TopicEstimate[]): ReadinessAdvice | undefined {
   let bestAction: ReadinessAdvice | undefined;
   let bestGain = 0;
   for (const { topicId, questions } of topics) {
-    const available = questions.filter(({ idleMs }) => idleMs >= EVIDENCE_GAP_MS);
+    const dueQuestions = questions.filter(isDue);
     for (const { kind, status } of TOPIC_ACTIONS) {
-      const gain = estimateSetGain(available.filter((estimate) => estimate.status === status));
+      const gain = estimateSetGain(dueQuestions.filter((estimate) => estimate.status === status));
       if (gain > bestGain) {
         bestAction = { kind, topicId };
         bestGain = gain;
@@ -123,10 +135,14 @@ function chooseAdvice(topics: TopicEstimate[]): ReadinessAdvice {
   return findBestAction(topics.filter(lacksEvidence)) ?? findBestAction(topics) ?? { kind: 'returnLater' };
 }
 
-export function estimateReadiness(attempts: AttemptsByQuestion, bank: Bank, testId: TestId, now: Date): Readiness {
-  const topics = estimateKnowledge(attempts, bank, testId, now)
+function estimateExamPool(attempts: AttemptsByQuestion, bank: Bank, testId: TestId, now: Date): TopicEstimate[] {
+  return estimateKnowledge(attempts, bank, testId, now)
     .map(({ topicId, questions }) => ({ topicId, questions: questions.filter(({ isInExamPool }) => isInExamPool) }))
     .filter(({ questions }) => questions.length > 0);
+}
+
+export function estimateReadiness(attempts: AttemptsByQuestion, bank: Bank, testId: TestId, now: Date): Readiness {
+  const topics = estimateExamPool(attempts, bank, testId, now);
   const examPool = topics.flatMap(({ questions }) => questions);
   if (countMatches(examPool, ({ evidenceWeight }) => evidenceWeight > 0) < MIN_EVIDENCE_COUNT) {
     return { testId, level: 'insufficient', scoreRange: null, advice: chooseAdvice(topics) };
@@ -149,4 +165,21 @@ export function getReadiness(learner: Learner, bank: Bank, testId: TestId, now: 
   if (readiness.level !== 'ready') return readiness;
   const latestExam = listSubmittedExams(learner).find((exam) => exam.testId === testId);
   return latestExam?.passed === false ? { ...readiness, level: 'close' } : readiness;
+}
+
+/** The set for 'recheck' advice: the topic's due, correctly answered questions that are least likely to be known. */
+export function createRecheckRequest(
+  attempts: AttemptsByQuestion,
+  bank: Bank,
+  { testId, topicId }: { testId: TestId; topicId: string },
+  now: Date,
+): SetRequest {
+  const questionIds = estimateExamPool(attempts, bank, testId, now)
+    .filter((topic) => topic.topicId === topicId)
+    .flatMap(({ questions }) => questions)
+    .filter((estimate) => estimate.status === 'correct' && isDue(estimate))
+    .sort((first, second) => first.knownProbability - second.knownProbability)
+    .slice(0, DEFAULT_SET_SIZE)
+    .map(({ question }) => question.id);
+  return { questionIds, isShuffled: true, topicId };
 }

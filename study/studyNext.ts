@@ -14,8 +14,14 @@ import { DEFAULT_SET_SIZE, type SetRequest } from './practice';
 /** Keeps rechecks from displacing the last unseen questions of a strong topic indefinitely. */
 const MIN_UNSEEN_UNKNOWN_PROBABILITY = 0.4;
 const REGULATION_ONLY_WEIGHT = 0.25;
-/** Upper bound on the weight of a question seen within EVIDENCE_GAP_MS, whose answer would not be evidence. */
-const MAX_RECENT_WEIGHT = 0.1;
+/** Upper bound on the weight of a question missed within EVIDENCE_GAP_MS, whose answer would not be evidence. */
+const MAX_RECENT_MISS_WEIGHT = 0.1;
+/**
+ * Priorities, per EVIDENCE_GAP_MS of idle time, of the questions that only pad a set. They ignore the estimate,
+ * because repeating the doubtful questions first would teach their wording.
+ */
+const RECENT_CORRECT_PRIORITY = 1e-5;
+const COOLDOWN_PRIORITY = 1e-10;
 /** Applied once for each higher-ranked question of the same topic, which spreads a set across topics. */
 const TOPIC_REPEAT_WEIGHT = 0.95;
 /** A test's weight grows with its shortfall from this expected score. */
@@ -32,14 +38,15 @@ function getUnknownProbability({ status, knownProbability }: QuestionEstimate): 
   return (status === 'missed' ? 1 : 1 - knownProbability) * (1 - LEARNING_PROBABILITY);
 }
 
-/** Grows with `idleMs`, so that a long session rotates through the questions instead of repeating one set. */
-function getRecencyWeight({ idleMs }: QuestionEstimate): number {
-  return idleMs < EVIDENCE_GAP_MS ? (MAX_RECENT_WEIGHT * idleMs) / EVIDENCE_GAP_MS : 1;
-}
-
+/** A recent question's priority grows with `idleMs`, so that a long session rotates instead of repeating one set. */
 function getQuestionPriority(estimate: QuestionEstimate): number {
+  const idleRatio = estimate.idleMs / EVIDENCE_GAP_MS;
+  const isRecent = idleRatio < 1;
+  if (estimate.isInCooldown) return COOLDOWN_PRIORITY * idleRatio;
+  if (isRecent && estimate.status === 'correct') return RECENT_CORRECT_PRIORITY * idleRatio;
+  const recencyWeight = isRecent ? MAX_RECENT_MISS_WEIGHT * idleRatio : 1;
   const poolWeight = estimate.isInExamPool ? 1 : REGULATION_ONLY_WEIGHT;
-  return getUnknownProbability(estimate) * getRecencyWeight(estimate) * poolWeight;
+  return getUnknownProbability(estimate) * recencyWeight * poolWeight;
 }
 
 /** The square root favors the weakest test without excluding the misses of the others. */

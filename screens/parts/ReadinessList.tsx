@@ -12,7 +12,8 @@ import { useLearner } from '../../hooks/useLearner';
 import { coachStrings } from '../../i18n/coach';
 import { type Bank, getScopeName, type TestId } from '../../study/bank';
 import { PASS_MARK_PERCENT } from '../../study/examFormat';
-import { getReadiness, type ReadinessAdvice, type ReadinessLevel } from '../../study/readiness';
+import { createRecheckRequest, getReadiness, type ReadinessAdvice, type ReadinessLevel } from '../../study/readiness';
+import { useSetLauncher } from './useSetLauncher';
 
 const LEVEL_TONES: Record<ReadinessLevel, Tone> = {
   insufficient: 'secondary',
@@ -20,7 +21,7 @@ const LEVEL_TONES: Record<ReadinessLevel, Tone> = {
   close: 'amber',
   ready: 'right',
 };
-const ADVICE_FILTERS = { answerUnseen: 'unanswered', fixMisses: 'missed', recheck: 'all' } as const;
+const ADVICE_FILTERS = { answerUnseen: 'unanswered', fixMisses: 'missed' } as const;
 
 function describeAdvice(advice: ReadinessAdvice, bank: Bank): string {
   if ('topicId' in advice) return coachStrings.topicAdvice[advice.kind](getScopeName(bank, advice.topicId));
@@ -31,9 +32,12 @@ export function ReadinessList({ testIds }: { testIds: readonly TestId[] }) {
   const navigation = useAppNavigation();
   const bank = useBank();
   const { learner, now } = useLearner();
+  const { launchSet, replaceDialog } = useSetLauncher();
 
   function followAdvice(testId: TestId, advice: ReadinessAdvice): void {
-    if ('topicId' in advice)
+    if (advice.kind === 'recheck')
+      launchSet(createRecheckRequest(learner.attempts, bank, { testId, topicId: advice.topicId }, now));
+    else if ('topicId' in advice)
       navigation.navigate('SetSetup', { scopeId: advice.topicId, filter: ADVICE_FILTERS[advice.kind] });
     else navigation.navigate('Main', { screen: 'Exam', params: { testId } });
   }
@@ -65,6 +69,7 @@ export function ReadinessList({ testIds }: { testIds: readonly TestId[] }) {
           );
         })}
       </ListCard>
+      {replaceDialog}
     </>
   );
 }

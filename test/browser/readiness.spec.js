@@ -70,6 +70,36 @@ test('an untouched topic prevents Ready, and the row leads to that topic', async
   expect(await app.getCurrentQuestion()).toMatchObject({ topicId: 'air-brake-use' });
 });
 
+test.describe('after ten misses were retried at once yesterday', () => {
+  const missedQuestions = listScopeQuestions(bank, 'air-brake-use').slice(0, 10);
+
+  function retryMissesYesterday() {
+    const study = answerAirBrakesOnce(missedQuestions, subDays(START_TIME, 1));
+    study.completeSet(missedQuestions);
+    return study;
+  }
+
+  test('the row starts a set of those questions', async ({ app, page }) => {
+    await app.openApp({ learner: retryMissesYesterday().learner });
+    await expect(getReadinessRow(page)).toContainText('Check what you remember in Air Brake Checks and Use');
+    await getReadinessRow(page).click();
+
+    await app.expectPosition('Question 1 of 10');
+    expect(new Set(await app.answerQuestions({ correctCount: 10 }))).toEqual(new Set(missedQuestions));
+  });
+
+  test('the row on Progress asks before it replaces an active set', async ({ app, page }) => {
+    const study = retryMissesYesterday();
+    study.startOrderedSet(listScopeQuestions(bank, 'cargo'));
+    await app.openApp({ learner: study.learner });
+    await app.openDrawerEntry('Progress');
+    await getReadinessRow(page).click();
+    await page.getByTestId('confirm').click();
+
+    expect(missedQuestions).toContain(await app.getCurrentQuestion());
+  });
+});
+
 test("a Ready row leads to that test's exam", async ({ app, page }) => {
   await app.openApp({ learner: answerAirBrakesOnce([]).learner });
   await getReadinessRow(page).click();

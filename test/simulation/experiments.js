@@ -1,10 +1,12 @@
 /** A cohort is a trial, a population and a study method. A table row summarizes cohorts, one column per scope. */
 import { TEST_IDS } from '../../study/bank';
 import {
+  followAdvice,
   followStudyNext,
   practiceShuffled,
   practiceUnanswered,
   practiceUnansweredThenMissed,
+  repeatFirstMisses,
   retryMissesAtOnce,
   retryMissesHoursLater,
   takeExams,
@@ -27,6 +29,7 @@ const STRONG_WORDING_RECALL = { wordingRate: [0.35, 0.5], wordingHalfLifeDays: [
 const LARGE_SAMPLE = { GK: 80, AB: 300, CV: 300 };
 const MEDIUM_SAMPLE = { GK: 50, AB: 120, CV: 120 };
 const SMALL_SAMPLE = { GK: 12, AB: 25, CV: 25 };
+const STRESS_SAMPLE = { GK: 25, AB: 120, CV: 120 };
 const EFFICIENCY_SAMPLE = { 'GK+AB+CV': 40, GK: 80, AB: 200, CV: 200 };
 
 const ONE_PASS = { studyMethod: practiceUnanswered, dayCount: MAX_DAY_COUNT, sampleSizes: LARGE_SAMPLE };
@@ -34,6 +37,8 @@ const RETRY_AT_ONCE = { ...ONE_PASS, studyMethod: retryMissesAtOnce };
 const RETRY_LATER = { ...ONE_PASS, studyMethod: retryMissesHoursLater, sampleSizes: MEDIUM_SAMPLE };
 const STUDY_NEXT = { studyMethod: followStudyNext, dayCount: STUDY_DAY_COUNT, sampleSizes: MEDIUM_SAMPLE };
 const EXAMS = { ...STUDY_NEXT, studyMethod: takeExams };
+const ADVICE = { ...STUDY_NEXT, studyMethod: followAdvice };
+const UNTIL_READY = { dayCount: MAX_DAY_COUNT, sampleSizes: SMALL_SAMPLE };
 
 /** Returns one row per `[label, population, settings]` entry of `cases`. */
 function createRows(trial, summarize, cases) {
@@ -76,6 +81,11 @@ export const EXPERIMENTS = [
       ['Exams for 12 days', FIXED_SPREAD, EXAMS],
       ['Study next for 12 days', FIXED_SPREAD, STUDY_NEXT],
       ['Study next for 12 days, learning', LEARNING_SPREAD, STUDY_NEXT],
+      [
+        'Study next for 12 days, long sessions',
+        { ...FIXED_SPREAD, ...LONG_SESSIONS },
+        { ...STUDY_NEXT, sampleSizes: STRESS_SAMPLE },
+      ],
     ]),
   },
   {
@@ -104,15 +114,13 @@ export const EXPERIMENTS = [
     rows: createEfficiencyRows(),
   },
   {
-    title: 'Beginners on Study next: share that reach Ready, with the mean day and true score',
+    title: 'Beginners: share that reach Ready, with the mean day and true score',
     scopes: TEST_IDS,
     rows: createRows(studyUntilReady, summaries.summarizeFirstReady, [
-      ['Short sessions', BEGINNERS, { ...STUDY_NEXT, dayCount: MAX_DAY_COUNT, sampleSizes: SMALL_SAMPLE }],
-      [
-        'Long sessions',
-        { ...BEGINNERS, ...LONG_SESSIONS },
-        { ...STUDY_NEXT, dayCount: MAX_DAY_COUNT, sampleSizes: SMALL_SAMPLE },
-      ],
+      ['Study next, short sessions', BEGINNERS, { ...STUDY_NEXT, ...UNTIL_READY }],
+      ['Study next, long sessions', { ...BEGINNERS, ...LONG_SESSIONS }, { ...STUDY_NEXT, ...UNTIL_READY }],
+      ['Advice, short sessions', BEGINNERS, { ...ADVICE, ...UNTIL_READY }],
+      ['Advice, long sessions', { ...BEGINNERS, ...LONG_SESSIONS }, { ...ADVICE, ...UNTIL_READY }],
     ]),
   },
   {
@@ -124,14 +132,20 @@ export const EXPERIMENTS = [
     ]),
   },
   {
-    title: 'Stress cases, true 75% on Study next for 12 days: ever shown Ready',
+    title: 'Stress cases, true 75% for 12 days: ever shown Ready',
     scopes: TEST_IDS,
     rows: createRows(studyUntilReady, summaries.summarizeFalseReadyRate, [
-      ['Long sessions', { ...FIXED_AT_75, ...LONG_SESSIONS }, { ...STUDY_NEXT, sampleSizes: SMALL_SAMPLE }],
+      ['Study next, long sessions', { ...FIXED_AT_75, ...LONG_SESSIONS }, STUDY_NEXT],
+      ['Advice, long sessions', { ...FIXED_AT_75, ...LONG_SESSIONS }, { ...ADVICE, sampleSizes: STRESS_SAMPLE }],
       [
-        'Wording retained like facts',
+        'First misses repeated, long sessions',
+        { ...FIXED_AT_75, ...LONG_SESSIONS },
+        { ...STUDY_NEXT, studyMethod: repeatFirstMisses, sampleSizes: STRESS_SAMPLE },
+      ],
+      [
+        'Study next, wording retained like facts',
         { ...FIXED_AT_75, ...STRONG_WORDING_RECALL },
-        { ...STUDY_NEXT, sampleSizes: SMALL_SAMPLE },
+        { ...STUDY_NEXT, sampleSizes: STRESS_SAMPLE },
       ],
     ]),
   },

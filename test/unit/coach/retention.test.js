@@ -2,7 +2,7 @@ import * as fc from 'fast-check';
 
 import { getLatestAttempt } from '../../../study/attempts';
 import { getQuestion, TEST_IDS } from '../../../study/bank';
-import { estimateReadiness } from '../../../study/readiness';
+import { createRecheckRequest, estimateReadiness } from '../../../study/readiness';
 import { filterQuestions } from '../../../study/statistics';
 import { selectStudyNext } from '../../../study/studyNext';
 import { createSeededRandom } from '../../standIns/seededRandom';
@@ -102,6 +102,19 @@ describe('generated histories with wrong clocks', () => {
     );
     expect(missedCounts).not.toEqual([]);
     expect(missedCounts).not.toContain(0);
+  });
+
+  test('recheck names a topic whose recheck set is not empty', () => {
+    const setSizes = scenarios.flatMap(({ pruned, now }) =>
+      listReadiness(pruned, now)
+        .filter(({ advice }) => advice.kind === 'recheck')
+        .map(
+          ({ testId, advice: { topicId } }) =>
+            createRecheckRequest(pruned, bank, { testId, topicId }, now).questionIds.length,
+        ),
+    );
+    expect(setSizes).not.toEqual([]);
+    expect(setSizes).not.toContain(0);
   });
 });
 
