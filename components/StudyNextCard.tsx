@@ -30,7 +30,7 @@ export function StudyNextCard({ title, reason, onPress }: StudyNextCardProps) {
             <Glyph name="arrow-forward" tone="onFill" size={22} />
           </View>
         )}
-      </Row>{' '}
+      </Row>
       <Typography variant="caption" tone="onFill">
         {reason}
       </Typography>
