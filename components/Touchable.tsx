@@ -17,12 +17,6 @@ export type TouchableProps = Omit<PressableProps, 'style' | 'onPress'> & {
   ref?: Ref<View>;
 };
 
-/**
- * A disabled HTML button leaves the tab order by itself. If its tabindex also changed, a browser would blur it in the
- * middle of the commit, and React would then save and restore the scroll position of every ancestor.
- */
-const WEB_BUTTON_PROPS = { tabIndex: 0 } as const;
-
 /** react-native-web activates only buttons with Space, which radios, checkboxes and switches also need. */
 function createSpaceKeyProps(onPress: () => void) {
   return {
@@ -41,7 +35,7 @@ export function Touchable({ role = 'button', onPress, style, ...pressableProps }
       role={role}
       onPress={() => onPress()}
       style={({ pressed }) => [styles.target, style, pressed && styles.pressed]}
-      {...(Platform.OS === 'web' && (role === 'button' ? WEB_BUTTON_PROPS : createSpaceKeyProps(onPress)))}
+      {...(Platform.OS === 'web' && role !== 'button' && createSpaceKeyProps(onPress))}
       {...pressableProps}
     />
   );
