@@ -26,7 +26,9 @@ function indexTermsByPhrase(terms: Term[]): Map<string, Term> {
 /** The linker matches whole words, longest phrase first, and links each term once per text. */
 export function createTermLinker(terms: Term[]): TermLinker {
   const termsByPhrase = indexTermsByPhrase(terms);
-  const maxWordCount = Math.max(...[...termsByPhrase.keys()].map((phrase) => phrase.split(' ').length));
+  const phraseWords = [...termsByPhrase.keys()].map((phrase) => phrase.match(WORD_PATTERN) ?? []);
+  const maxWordCount = Math.max(...phraseWords.map((words) => words.length));
+  const firstWords = new Set(phraseWords.map(([firstWord]) => firstWord));
 
   function findLongestMatch(text: string, start: number, wordEnds: number[]): { term: Term; end: number } | undefined {
     for (const end of [...wordEnds].reverse()) {
@@ -43,8 +45,9 @@ export function createTermLinker(terms: Term[]): TermLinker {
     let emittedEnd = 0;
     let matchedEnd = 0;
 
-    words.forEach(({ index: start }, wordIndex) => {
-      if (start < matchedEnd) return;
+    words.forEach((word, wordIndex) => {
+      const start = word.index;
+      if (start < matchedEnd || !firstWords.has(word[0].toLowerCase())) return;
       const match = findLongestMatch(text, start, wordEnds.slice(wordIndex, wordIndex + maxWordCount));
       if (!match) return;
       matchedEnd = match.end;
