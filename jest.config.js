@@ -1,17 +1,6 @@
 // UTC hides local-day defects, so the default zone is a US one with daylight saving time.
 process.env.TZ = 'America/Chicago';
 
-function createNativeTransform({ supportsReactCompiler }) {
-  const options = {
-    // Reanimated is mocked, so its worklet transform would only cost time.
-    presets: [['babel-preset-expo', { reanimated: false }]],
-    // babel-preset-expo leaves import() to Metro, and Jest's CommonJS runtime cannot evaluate it.
-    plugins: ['@babel/plugin-transform-dynamic-import'],
-    caller: { name: 'metro', bundler: 'metro', platform: 'android', supportsReactCompiler },
-  };
-  return ['babel-jest', options];
-}
-
 module.exports = {
   testTimeout: 60_000,
   projects: [
@@ -28,10 +17,17 @@ module.exports = {
       preset: 'jest-expo/android',
       roots: ['<rootDir>/test/native'],
       setupFilesAfterEnv: ['<rootDir>/test/native/support/setup.ts'],
-      // As in Metro, the React Compiler runs on the app's code and not on packages.
       transform: {
-        '/node_modules/.+\\.[jt]sx?$': createNativeTransform({ supportsReactCompiler: false }),
-        '\\.[jt]sx?$': createNativeTransform({ supportsReactCompiler: true }),
+        '\\.[jt]sx?$': [
+          'babel-jest',
+          {
+            // Reanimated is mocked, so its worklet transform would only cost time.
+            presets: [['babel-preset-expo', { reanimated: false }]],
+            // babel-preset-expo leaves import() to Metro, and Jest's CommonJS runtime cannot evaluate it.
+            plugins: ['@babel/plugin-transform-dynamic-import'],
+            caller: { name: 'metro', bundler: 'metro', platform: 'android' },
+          },
+        ],
       },
       clearMocks: true,
       fakeTimers: { enableGlobally: true, doNotFake: ['queueMicrotask'] },

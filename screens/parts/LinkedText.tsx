@@ -1,3 +1,4 @@
+import { useMemo } from 'react';
 import { Platform, Text } from 'react-native';
 
 import { Dialog } from '../../components/Dialog';
@@ -21,7 +22,8 @@ type LinkedTextProps = Omit<TypographyProps, 'children'> & {
 /** Running text in which a tap on a trade word opens its definition. */
 export function LinkedText({ text, hidesDiagrams, onTermOpen, ...typographyProps }: LinkedTextProps) {
   const styles = useStyles();
-  const segments = useLessons().linkTerms(text);
+  const { linkTerms } = useLessons();
+  const segments = useMemo(() => linkTerms(text), [linkTerms, text]);
   const [openTerm, setOpenTerm] = useDialogState<Term | null>(null);
 
   function openDefinition(term: Term): void {
