@@ -1,3 +1,5 @@
+import { memo } from 'react';
+
 import type { GlyphName } from '../constants/iconNames';
 import { FOCUS_RING_OFFSET, RADIUS } from '../constants/tokens';
 import { createStyleHook } from '../hooks/usePalette';
@@ -13,7 +15,14 @@ type IconButtonProps = Pick<TouchableProps, 'ref'> & {
   isDisabled?: boolean;
 };
 
-export function IconButton({ icon, label, onPress, tone = 'accent', isDisabled, ref }: IconButtonProps) {
+export const IconButton = memo(function IconButton({
+  icon,
+  label,
+  onPress,
+  tone = 'accent',
+  isDisabled,
+  ref,
+}: IconButtonProps) {
   const styles = useStyles();
   return (
     <Touchable
@@ -26,7 +35,7 @@ export function IconButton({ icon, label, onPress, tone = 'accent', isDisabled, 
       <Glyph name={icon} tone={tone} size={24} />
     </Touchable>
   );
-}
+});
 
 const useStyles = createStyleHook((palette) => ({
   button: { alignItems: 'center', justifyContent: 'center', borderRadius: RADIUS.pill },

@@ -32,6 +32,10 @@ export function useLearner(): { learner: Learner; now: Date; today: Day } {
   return { learner, now, today: toDay(now) };
 }
 
+export function useIsBookmarked(questionId: string): boolean {
+  return useStore(useAppContext().learnerStore, (state) => questionId in state.learner.bookmarks);
+}
+
 export function useIsSaveFailing(): boolean {
   return useStore(useAppContext().learnerStore, (state) => state.isSaveFailing);
 }

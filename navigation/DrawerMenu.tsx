@@ -1,5 +1,5 @@
 import { type DrawerContentComponentProps, useDrawerStatus } from '@react-navigation/drawer';
-import { useEffect, useRef } from 'react';
+import { memo, useEffect, useRef } from 'react';
 import { Platform, ScrollView, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
@@ -32,7 +32,7 @@ const ENTRY_ICONS: Record<keyof DrawerRoutes, GlyphName> = {
 /** The native drawer is hidden from screen readers until it has almost finished opening. */
 const FOCUS_DELAY_MS = Platform.OS === 'web' ? 0 : 400;
 
-export function DrawerMenu({ state, navigation }: DrawerContentComponentProps) {
+export const DrawerMenu = memo(function DrawerMenu({ state, navigation }: DrawerContentComponentProps) {
   const styles = useStyles();
   const insets = useSafeAreaInsets();
   const isOpen = useDrawerStatus() === 'open';
@@ -88,7 +88,7 @@ export function DrawerMenu({ state, navigation }: DrawerContentComponentProps) {
       </View>
     </ScrollView>
   );
-}
+});
 
 const useStyles = createStyleHook((palette) => ({
   brand: { paddingBottom: SPACE.xl, paddingRight: SPACE.md, backgroundColor: palette.band },

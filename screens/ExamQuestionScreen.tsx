@@ -1,8 +1,6 @@
 import { useState } from 'react';
 
-import { ChipButton } from '../components/ChipButton';
 import { Dialog } from '../components/Dialog';
-import { Row } from '../components/Layout';
 import { OptionList } from '../components/OptionList';
 import { PillButton } from '../components/PillButton';
 import { PositionMeter } from '../components/PositionMeter';
@@ -16,22 +14,22 @@ import { useTapGuard } from '../hooks/useTapGuard';
 import { commonStrings } from '../i18n/common';
 import { examStrings } from '../i18n/exam';
 import { getScopeName } from '../study/bank';
-import { chooseExamAnswer, countUnanswered, goToExamQuestion, submitExam, toggleExamFlag } from '../study/exam';
+import { chooseExamAnswer, countUnanswered, goToExamQuestion, submitExam } from '../study/exam';
 import type { ExamSession } from '../study/learner';
 import { requireSessionItem } from '../study/session';
 import { countMatches } from '../utils/collections';
 import { ExamClock } from './parts/ExamClock';
+import { type ExamDialog, ExamToolbar } from './parts/ExamToolbar';
 import { Page } from './parts/Page';
 import { StemCard } from './parts/StemCard';
 
 export function ExamQuestionScreen({ exam }: { exam: ExamSession }) {
   const bank = useBank();
   const dispatch = useDispatch();
-  const [openDialog, setOpenDialog] = useState<'navigator' | 'submit' | null>(null);
+  const [openDialog, setOpenDialog] = useState<ExamDialog | null>(null);
 
   const item = requireSessionItem(exam, bank, exam.currentIndex);
   const { question, index } = item;
-  const isFlagged = exam.flagged[index] === true;
   const isLastQuestion = index === exam.questionIds.length - 1;
   const flaggedCount = countMatches(exam.flagged, Boolean);
   const isTapGuarded = useTapGuard(`${question.id}:${openDialog}`);
@@ -80,21 +78,7 @@ export function ExamQuestionScreen({ exam }: { exam: ExamSession }) {
         count={exam.questionIds.length}
         describePosition={commonStrings.questionPosition}
       />
-      <Row alignment="wrap" gap="sm">
-        <ChipButton icon="grid-outline" label={examStrings.navigator} onPress={() => setOpenDialog('navigator')} />
-        <ChipButton
-          icon={isFlagged ? 'flag' : 'flag-outline'}
-          label={isFlagged ? examStrings.flagged : examStrings.flag}
-          appearance={isFlagged ? 'flagged' : 'action'}
-          onPress={() => dispatch(toggleExamFlag)}
-        />
-        <ChipButton
-          icon="checkmark"
-          label={examStrings.submit}
-          onPress={() => setOpenDialog('submit')}
-          testID="submit"
-        />
-      </Row>
+      <ExamToolbar isFlagged={exam.flagged[index] === true} onOpenDialog={setOpenDialog} />
       <StemCard item={item} caption={getScopeName(bank, exam.testId)} readAloud={readAloud}>
         <Typography ref={stemRef} variant="stem" testID="stem">
           {question.stem}

@@ -1,12 +1,14 @@
+import { memo } from 'react';
+
 import { IconButton } from '../../components/IconButton';
 import { useDispatch } from '../../hooks/useAppContext';
-import { useLearner } from '../../hooks/useLearner';
+import { useIsBookmarked } from '../../hooks/useLearner';
 import { practiceStrings } from '../../i18n/practice';
 import { toggleBookmark } from '../../study/practice';
 
-export function BookmarkButton({ questionId }: { questionId: string }) {
+export const BookmarkButton = memo(function BookmarkButton({ questionId }: { questionId: string }) {
   const dispatch = useDispatch();
-  const isBookmarked = questionId in useLearner().learner.bookmarks;
+  const isBookmarked = useIsBookmarked(questionId);
   return (
     <IconButton
       icon={isBookmarked ? 'bookmark' : 'bookmark-outline'}
@@ -15,4 +17,4 @@ export function BookmarkButton({ questionId }: { questionId: string }) {
       onPress={() => dispatch(toggleBookmark, questionId)}
     />
   );
-}
+});

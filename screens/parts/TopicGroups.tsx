@@ -1,4 +1,4 @@
-import { useState } from 'react';
+import { memo, useState } from 'react';
 
 import { ListCard } from '../../components/Card';
 import { ChoiceGroup } from '../../components/ChoiceGroup';
@@ -24,7 +24,7 @@ const FILTER_CHOICES = QUESTION_FILTERS.map((value) => ({
   testID: `filter-${value}`,
 }));
 
-export function TopicGroups() {
+export const TopicGroups = memo(function TopicGroups() {
   const navigation = useAppNavigation();
   const bank = useBank();
   const { learner } = useLearner();
@@ -83,4 +83,4 @@ export function TopicGroups() {
       </DeferredTail>
     </>
   );
-}
+});

@@ -76,7 +76,7 @@ export async function openDrawerEntry(routeName) {
 }
 
 export function getDrawerStatus() {
-  return getDrawerStatusFromState(screen.UNSAFE_getByType(DrawerMenu).props.state);
+  return getDrawerStatusFromState(screen.UNSAFE_getByType(DrawerMenu.type).props.state);
 }
 
 export function queryDialog() {
