@@ -4,7 +4,7 @@ import { commonStrings } from '../i18n/common';
 import { PillButton } from './PillButton';
 
 const FIRST_PAGE_SIZE = 10;
-const NEXT_PAGE_SIZE = 30;
+const NEXT_PAGE_SIZE = 20;
 
 type PagedListProps<Item> = {
   items: readonly Item[];

@@ -2,6 +2,7 @@ import { useState } from 'react';
 
 import { Card, ListCard } from '../components/Card';
 import { type Choice, ChoiceGroup } from '../components/ChoiceGroup';
+import { Deferred } from '../components/Deferred';
 import { EmptyNotice } from '../components/EmptyNotice';
 import { Column, Row } from '../components/Layout';
 import { ListRow } from '../components/ListRow';
@@ -105,18 +106,20 @@ export function SetSetupScreen({ route }: RouteProps<'SetSetup'>) {
             />
           </Column>
           <SectionTitle title={practiceStrings.matching(questions.length)} />
-          <PagedList
-            items={questions}
-            renderItems={(visibleQuestions) => (
-              <Card>
-                {visibleQuestions.map((question, index) => (
-                  <NumberedItem key={question.id} number={index + 1}>
-                    <Typography testID="matching-question">{question.stem}</Typography>
-                  </NumberedItem>
-                ))}
-              </Card>
-            )}
-          />
+          <Deferred>
+            <PagedList
+              items={questions}
+              renderItems={(visibleQuestions) => (
+                <Card>
+                  {visibleQuestions.map((question, index) => (
+                    <NumberedItem key={question.id} number={index + 1}>
+                      <Typography testID="matching-question">{question.stem}</Typography>
+                    </NumberedItem>
+                  ))}
+                </Card>
+              )}
+            />
+          </Deferred>
         </>
       )}
       {replaceDialog}

@@ -121,6 +121,7 @@ test.describe('set setup', () => {
     await app.openApp({ path: CARGO_SETUP_PATH });
 
     await app.getButton('Show more (22 left)').click();
+    await app.getButton('Show more (2 left)').click();
 
     await expect(page.getByTestId('matching-question')).toHaveText(cargoQuestions.map(({ stem }) => stem));
   });
