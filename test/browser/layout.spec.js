@@ -34,7 +34,7 @@ test('a calendar day is 44 points high but only 38 wide on a phone 320 wide', as
   expect(height).toBeGreaterThanOrEqual(MIN_TARGET_SIZE);
 });
 
-test('with a test date, Home shows its three study shortcuts at 360 by 640', async ({ app, page }) => {
+test('a new retaker with a test date sees the three study shortcuts at 360 by 640', async ({ app, page }) => {
   await page.setViewportSize({ width: 360, height: 640 });
   await app.openApp({ learner: createAcknowledgedLearner({ testDate: '2027-01-19', testIds: ['AB'] }) });
   for (const title of ['Continue practice', 'Review cards', 'Take exam']) {
