@@ -12,6 +12,7 @@ import { speech } from './speech';
 export const deviceServices: Services = {
   storage: deviceStorage,
   clock: { getNow: () => new Date(), getMonotonicMs: () => performance.now() },
+  // With inline requires, the wrapper keeps expo-crypto from loading at start-up.
   random: { nextFloat: () => Math.random(), createId: () => randomUUID() },
   diagnostics: createDiagnosticsSink(deviceStorage, process.env.EXPO_PUBLIC_DIAGNOSTICS_URL),
   haptics,

@@ -49,7 +49,6 @@ export function ExplanationCard({ item, readAloud, onLayout }: ExplanationCardPr
           />
         </Row>
         <LinkedText text={question.explanation} />
-
         {note !== '' && (
           <Notice
             tone="wrong"

@@ -1,4 +1,4 @@
-import { StyleSheet } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import { ChipButton } from '../../components/ChipButton';
 import { IconButton } from '../../components/IconButton';
@@ -17,13 +17,17 @@ type PlanLineProps = { text: string; onAnswerNew?: () => void };
 
 function PlanLine({ text, onAnswerNew }: PlanLineProps) {
   return (
-    <Row gap="sm" style={onAnswerNew && styles.rowWithButton}>
+    <Row gap="sm">
       <Column isFlexible>
         <Typography variant="caption" tone="secondary">
           {text}
         </Typography>
       </Column>
-      {onAnswerNew && <IconButton icon="play-circle" label={planStrings.answerNew} onPress={onAnswerNew} />}
+      {onAnswerNew && (
+        <View style={styles.action}>
+          <IconButton icon="play-circle" label={planStrings.answerNew} onPress={onAnswerNew} />
+        </View>
+      )}
     </Row>
   );
 }
@@ -71,4 +75,4 @@ export function PlanNotice({ launchSet }: { launchSet: (request: SetRequest) => 
 }
 
 // The button's touch target is taller than the two lines of text, so it extends into the gaps around the row.
-const styles = StyleSheet.create({ rowWithButton: { marginVertical: -SPACE.xs } });
+const styles = StyleSheet.create({ action: { marginVertical: -SPACE.xs } });
